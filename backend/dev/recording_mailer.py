@@ -1,0 +1,11 @@
+from stayline.mail.mailer import Mail
+
+
+class RecordingMailer:
+    """A Mailer that keeps each mail in memory, oldest first."""
+
+    def __init__(self) -> None:
+        self.sent_mails: list[Mail] = []
+
+    async def send_mail(self, mail: Mail) -> None:
+        self.sent_mails.append(mail)

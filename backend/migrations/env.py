@@ -1,0 +1,25 @@
+import asyncio
+import os
+
+from alembic import context
+from sqlalchemy import Connection, NullPool
+from sqlalchemy.ext.asyncio import create_async_engine
+
+from stayline.database import parse_database_url
+from stayline.metadata import load_metadata
+
+
+def run_migrations(connection: Connection) -> None:
+    context.configure(connection=connection, target_metadata=load_metadata())
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+async def main() -> None:
+    database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+    engine = create_async_engine(parse_database_url(database_url), poolclass=NullPool)
+    async with engine.connect() as connection:
+        await connection.run_sync(run_migrations)
+
+
+asyncio.run(main())

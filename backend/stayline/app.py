@@ -1,0 +1,38 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from stayline.config import Config
+from stayline.database import create_engine, create_session_factory
+from stayline.error_handlers import register_error_handlers
+from stayline.mail.mailer import Mailer
+from stayline.routes import api_router
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_app(config: Config, mailer: Mailer) -> FastAPI:
+    engine = create_engine(config)
+
+    @asynccontextmanager
+    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Stayline API",
+        version="1.0.0",
+        lifespan=lifespan,
+        generate_unique_id_function=get_operation_id,
+        openapi_url=None,
+    )
+    app.state.config = config
+    app.state.session_factory = create_session_factory(engine)
+    register_error_handlers(app)
+    app.include_router(api_router)
+    return app

@@ -1,0 +1,42 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from pydantic import SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_JWT_SECRET_BYTES = 32
+
+
+class Config(BaseSettings):
+    """Server settings, read from environment variables of the same names in upper case."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    jwt_secret: SecretStr
+    public_url: str
+    database_pool_size: int = 10
+    bcrypt_rounds: int = 12
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def check_secret_length(cls, jwt_secret: SecretStr) -> SecretStr:
+        secret_length = len(jwt_secret.get_secret_value().encode())
+        if secret_length < MIN_JWT_SECRET_BYTES:
+            raise ValueError(
+                f"JWT_SECRET must be at least {MIN_JWT_SECRET_BYTES} bytes, got {secret_length}"
+            )
+        return jwt_secret
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")
+
+
+async def get_config(request: Request) -> Config:
+    config: Config = request.app.state.config
+    return config
+
+
+AppConfig = Annotated[Config, Depends(get_config)]

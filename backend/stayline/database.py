@@ -1,0 +1,80 @@
+from collections.abc import AsyncIterator
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from stayline.clock import get_utc_now
+from stayline.config import Config
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+# Account deletion relies on this cascade to remove every row of the user.
+UserForeignKey = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+CreationTime = Annotated[datetime, mapped_column(default=get_utc_now)]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Return a standard postgresql:// address as a URL for the asyncpg driver."""
+    return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+def create_engine(config: Config) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(config.database_url),
+        pool_size=config.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Keeps trip contents, codes and token hashes out of logged exceptions.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield a session that rolls back on exit.
+
+    Services commit explicitly. A commit after this yield could fail behind a 200 response, and
+    the app would then drop the operation from its queue.
+    """
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory() as session:
+        yield session
+
+
+DatabaseSession = Annotated[AsyncSession, Depends(get_session)]

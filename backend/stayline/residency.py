@@ -1,0 +1,22 @@
+from enum import StrEnum
+
+DEFAULT_THRESHOLD_DAYS = 183
+DEFAULT_WARN_MARGIN_DAYS = 30
+
+
+class ResidencyStatus(StrEnum):
+    """Members are declared in ascending order of severity."""
+
+    SAFE = "safe"
+    APPROACHING = "approaching"
+    REACHED = "reached"
+
+
+def get_residency_status(
+    *, day_count: int, threshold_days: int, warn_margin_days: int
+) -> ResidencyStatus:
+    if day_count >= threshold_days:
+        return ResidencyStatus.REACHED
+    if day_count >= threshold_days - warn_margin_days:
+        return ResidencyStatus.APPROACHING
+    return ResidencyStatus.SAFE

@@ -1,0 +1,68 @@
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from dev.databases import create_temporary_database
+from dev.environment import DevEnvironment
+from dev.recording_mailer import RecordingMailer
+from stayline.accounts.models import Role
+from stayline.app import create_app
+from stayline.config import Config
+from stayline.metadata import load_metadata
+from tests.builders import insert_account
+
+PUBLIC_URL = "https://stayline.example"
+TABLES = load_metadata().sorted_tables
+
+
+@pytest.fixture(scope="session")
+async def config():
+    async with create_temporary_database(DevEnvironment().database_url) as database_url:
+        yield Config(
+            database_url=database_url, jwt_secret="s" * 32, public_url=PUBLIC_URL, bcrypt_rounds=4
+        )
+
+
+@pytest.fixture(scope="session")
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture(scope="session")
+def app(config, mailer):
+    """The app without its lifespan, so no scheduled job runs unless a test calls it."""
+    return create_app(config, mailer)
+
+
+@pytest.fixture(scope="session")
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture(autouse=True)
+async def reset_state(session_factory, mailer):
+    mailer.sent_mails.clear()
+    async with session_factory.begin() as session:
+        for table in reversed(TABLES):
+            await session.execute(table.delete())
+
+
+@pytest.fixture
+async def session(session_factory):
+    async with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def client(app):
+    """A signed-out HTTP client."""
+    return AsyncClient(transport=ASGITransport(app), base_url=PUBLIC_URL)
+
+
+@pytest.fixture
+async def traveler(app):
+    return await insert_account(app, role=Role.TRAVELER, display_name="Sam Rivera")
+
+
+@pytest.fixture
+async def professional(app):
+    return await insert_account(app, role=Role.PROFESSIONAL, display_name="Alex Morgan")
