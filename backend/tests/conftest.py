@@ -7,6 +7,7 @@ from dev.recording_mailer import RecordingMailer
 from stayline.accounts.models import Role
 from stayline.app import create_app
 from stayline.config import Config
+from stayline.mail.outbox import deliver_pending_mail
 from stayline.metadata import load_metadata
 from tests.builders import insert_account
 
@@ -50,6 +51,17 @@ async def reset_state(session_factory, mailer):
 async def session(session_factory):
     async with session_factory() as session:
         yield session
+
+
+@pytest.fixture
+def deliver_mails(session_factory, mailer):
+    """A function that delivers the outbox and returns every mail sent so far, oldest first."""
+
+    async def deliver_mails():
+        await deliver_pending_mail(session_factory, mailer)
+        return list(mailer.sent_mails)
+
+    return deliver_mails
 
 
 @pytest.fixture

@@ -11,5 +11,10 @@ class Mail:
     unsubscribe_url: str | None = None
 
 
+class PermanentDeliveryError(Exception):
+    """The mail was refused, and a retry would be refused too."""
+
+
 class Mailer(Protocol):
-    async def send_mail(self, mail: Mail) -> None: ...
+    async def send_mail(self, mail: Mail) -> None:
+        """Send the mail. Any exception other than PermanentDeliveryError causes a retry."""
