@@ -1,0 +1,83 @@
+import {
+  addDays,
+  buildDate,
+  type CalendarDate,
+  compareDates,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  getYear,
+} from './calendarDate';
+
+/** Both dates are included. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export function getYearRange(year: number): DateRange {
+  return { startDate: buildDate(year, 1, 1), endDate: buildDate(year, 12, 31) };
+}
+
+export function countDays(range: DateRange): number {
+  return countDaysBetween(range.startDate, range.endDate) + 1;
+}
+
+export function containsDate(range: DateRange, date: CalendarDate): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
+export function hasOverlap(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+/** Returns the part of each range that is inside `bounds`, and omits ranges outside it. */
+export function clipRanges(ranges: readonly DateRange[], bounds: DateRange): DateRange[] {
+  return ranges
+    .map(range => ({
+      startDate: getLaterDate(range.startDate, bounds.startDate),
+      endDate: getEarlierDate(range.endDate, bounds.endDate),
+    }))
+    .filter(range => range.startDate <= range.endDate);
+}
+
+/** Returns the same dates as sorted ranges that do not overlap. Adjacent ranges stay separate. */
+export function mergeRanges(ranges: readonly DateRange[]): DateRange[] {
+  const sortedRanges = [...ranges].sort((first, second) =>
+    compareDates(first.startDate, second.startDate),
+  );
+  const mergedRanges: DateRange[] = [];
+  for (const { startDate, endDate } of sortedRanges) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange && startDate <= lastRange.endDate) {
+      lastRange.endDate = getLaterDate(lastRange.endDate, endDate);
+    } else {
+      mergedRanges.push({ startDate, endDate });
+    }
+  }
+  return mergedRanges;
+}
+
+/** Counts the dates inside `bounds` that at least one range contains. */
+export function countDistinctDays(ranges: readonly DateRange[], bounds: DateRange): number {
+  return mergeRanges(clipRanges(ranges, bounds)).reduce(
+    (total, range) => total + countDays(range),
+    0,
+  );
+}
+
+export function listDates(range: DateRange): CalendarDate[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+}
+
+/** Returns the years of `ranges` and `extraYears`, newest first. A range spans at most two. */
+export function listYears(
+  ranges: readonly DateRange[],
+  extraYears: readonly number[] = [],
+): number[] {
+  const years = new Set(extraYears);
+  for (const range of ranges) {
+    years.add(getYear(range.startDate)).add(getYear(range.endDate));
+  }
+  return [...years].sort((first, second) => second - first);
+}
