@@ -4,7 +4,9 @@ from stayline.abroad_periods.router import router as abroad_periods_router
 from stayline.errors import InvalidFieldsError, describe_errors
 from stayline.health.router import router as health_router
 from stayline.location_days.router import router as location_days_router
+from stayline.pages.router import router as pages_router
 from stayline.settings.router import router as settings_router
+from stayline.sharing.router import router as sharing_router
 from stayline.trips.router import router as trips_router
 
 api_router = APIRouter(responses=describe_errors(InvalidFieldsError))
@@ -13,3 +15,5 @@ api_router.include_router(trips_router)
 api_router.include_router(settings_router)
 api_router.include_router(location_days_router)
 api_router.include_router(abroad_periods_router)
+api_router.include_router(sharing_router)
+api_router.include_router(pages_router)

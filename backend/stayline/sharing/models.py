@@ -3,8 +3,9 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from stayline.accounts.models import User
 from stayline.database import CreationTime, Model, UserForeignKey
 
 
@@ -28,9 +29,12 @@ class Invite(Model):
     professional_id: Mapped[UserForeignKey] = mapped_column(index=True)
     email: Mapped[str] = mapped_column(index=True)
     code: Mapped[str] = mapped_column(unique=True)
+    # Stays PENDING past expires_at: expiry is derived when an invite is read.
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.PENDING)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+    professional: Mapped[User] = relationship(lazy="raise")
 
 
 class Link(Model):
@@ -50,3 +54,6 @@ class Link(Model):
     traveler_id: Mapped[UserForeignKey] = mapped_column(index=True)
     status: Mapped[LinkStatus] = mapped_column(default=LinkStatus.ACTIVE)
     created_at: Mapped[CreationTime]
+
+    professional: Mapped[User] = relationship(foreign_keys="Link.professional_id", lazy="raise")
+    traveler: Mapped[User] = relationship(foreign_keys="Link.traveler_id", lazy="raise")
