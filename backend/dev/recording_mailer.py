@@ -1,3 +1,5 @@
+from textwrap import indent
+
 from stayline.mail.mailer import Mail
 
 
@@ -9,3 +11,11 @@ class RecordingMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         self.sent_mails.append(mail)
+
+
+class PrintingMailer(RecordingMailer):
+    """A RecordingMailer that also prints each mail's text part."""
+
+    async def send_mail(self, mail: Mail) -> None:
+        await super().send_mail(mail)
+        print(f"Mail to {mail.to}: {mail.subject}\n{indent(mail.text, '  ')}", flush=True)

@@ -1,0 +1,31 @@
+"""Routes for the preview's control panel and the end-to-end tests."""
+
+from fastapi import APIRouter, Request
+
+from dev.logins import DEV_LOGINS, DevLogin
+from dev.recording_mailer import RecordingMailer
+from stayline.schemas import ResponseSchema
+
+router = APIRouter(prefix="/dev")
+
+
+class MailResponse(ResponseSchema):
+    to: str
+    subject: str
+    text: str
+    html: str
+
+
+@router.get("/mail")
+async def list_mails(request: Request, to: str | None = None) -> list[MailResponse]:
+    mailer: RecordingMailer = request.app.state.recording_mailer
+    return [
+        MailResponse.model_validate(mail)
+        for mail in mailer.sent_mails
+        if to is None or mail.to == to.lower()
+    ]
+
+
+@router.get("/logins")
+async def list_logins() -> list[DevLogin]:
+    return DEV_LOGINS
