@@ -9,6 +9,7 @@ from stayline.config import Config
 from stayline.database import create_engine, create_session_factory
 from stayline.error_handlers import register_error_handlers
 from stayline.mail.mailer import Mailer
+from stayline.middleware import register_middleware
 from stayline.routes import api_router
 
 
@@ -34,5 +35,6 @@ def create_app(config: Config, mailer: Mailer) -> FastAPI:
     app.state.config = config
     app.state.session_factory = create_session_factory(engine)
     register_error_handlers(app)
+    register_middleware(app)
     app.include_router(api_router)
     return app

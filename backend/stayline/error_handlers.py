@@ -1,26 +1,28 @@
-from collections.abc import Mapping
+import logging
 from http import HTTPStatus
-from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from stayline.errors import ApiError, ErrorResponse, InvalidFieldsError
+from stayline.errors import (
+    ApiError,
+    ErrorResponse,
+    InvalidFieldsError,
+    RequestTooLargeError,
+    ServiceUnavailableError,
+)
+from stayline.validation_messages import UNREADABLE_BODY_MESSAGE, build_field_messages
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
     content = error.build_body().model_dump(mode="json", by_alias=True)
     return JSONResponse(content, error.status_code, error.headers)
-
-
-def get_field_name(validation_error: Mapping[str, Any]) -> str:
-    """Return "trips.0.state" for the location ("body", "trips", 0, "state")."""
-    source, *path = validation_error["loc"]
-    field_name = ".".join(str(segment) for segment in path) or str(source)
-    # An unknown field's name is user input and can hold a lone surrogate.
-    return field_name.encode(errors="replace").decode()
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -32,13 +34,26 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        fields = {
-            get_field_name(detail): detail["msg"].removeprefix("Value error, ")
-            for detail in error.errors()
-        }
-        return build_error_response(InvalidFieldsError(fields))
+        return build_error_response(InvalidFieldsError(build_field_messages(error.errors())))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+        # FastAPI raises 400 for invalid UTF-8, and for JSON past Python's digit or depth limit.
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return build_error_response(InvalidFieldsError({"body": UNREADABLE_BODY_MESSAGE}))
+        if error.status_code == RequestTooLargeError.status_code:
+            return build_error_response(RequestTooLargeError())
+        body = ErrorResponse(
+            code=HTTPStatus(error.status_code).name.lower(),
+            message="This isn't available. Update the app and try again.",
+        )
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    # SQLAlchemy does not wrap the OSError of a refused or timed out connection attempt.
+    @app.exception_handler(OSError)
+    @app.exception_handler(InterfaceError)
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("Responding with 503", exc_info=error)
+        return build_error_response(ServiceUnavailableError())

@@ -25,6 +25,15 @@ class ApiError(Exception):
         return ErrorResponse(code=self.code, message=self.message, fields=self.fields)
 
 
+class FieldError(ApiError):
+    """A failure whose message the app shows beside the field named field_name."""
+
+    field_name: ClassVar[str]
+
+    def __init__(self) -> None:
+        self.fields = {self.field_name: self.message}
+
+
 class InvalidFieldsError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_fields"
@@ -32,6 +41,18 @@ class InvalidFieldsError(ApiError):
     def __init__(self, fields: dict[str, str]) -> None:
         self.fields = fields
         self.message = next(iter(fields.values()))
+
+
+class RequestTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "request_too_large"
+    message = "That's more than Stayline can take at once. Send it in smaller parts."
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+    message = "Stayline is unavailable right now. Try again in a moment."
 
 
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:

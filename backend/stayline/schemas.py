@@ -1,10 +1,19 @@
 import re
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 from pydantic.alias_generators import to_camel
 
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+UNSTORABLE_CHARACTER_MESSAGE = "This contains a character that can't be saved."
 
 
 class ResponseSchema(BaseModel):
@@ -27,9 +36,17 @@ class RequestSchema(BaseModel):
 def check_storable_text(text: str) -> str:
     """Reject NUL characters and lone surrogates, which a PostgreSQL text column cannot hold."""
     if UNSTORABLE_CHARACTER_PATTERN.search(text):
-        raise ValueError("This contains a character that can't be saved.")
+        raise ValueError(UNSTORABLE_CHARACTER_MESSAGE)
     return text
 
 
+def normalize_email(value: object, validate_email: ValidatorFunctionWrapHandler) -> str:
+    try:
+        email: str = validate_email(value)
+    except ValidationError as error:
+        raise ValueError("Enter an email address like name@example.com.") from error
+    return email.lower()
+
+
 StorableText = AfterValidator(check_storable_text)
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, WrapValidator(normalize_email)]

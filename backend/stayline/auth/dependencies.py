@@ -5,7 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import exists, select
 
 from stayline.accounts.models import Role, User
-from stayline.auth.access_tokens import decode_access_token
+from stayline.auth.access_tokens import AccessTokenClaims, decode_access_token
 from stayline.auth.errors import AccountDeletedError, InvalidTokenError, WrongRoleError
 from stayline.auth.models import RefreshSession
 from stayline.config import AppConfig
@@ -19,12 +19,19 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_user(
-    credentials: BearerCredentials, config: AppConfig, session: DatabaseSession
-) -> User:
+async def get_current_claims(
+    credentials: BearerCredentials, config: AppConfig
+) -> AccessTokenClaims:
     if credentials is None:
         raise InvalidTokenError
-    claims = decode_access_token(config, credentials.credentials)
+    return decode_access_token(config, credentials.credentials)
+
+
+# Proves the signature only. CurrentUser checks expiry and revocation.
+CurrentClaims = Annotated[AccessTokenClaims, Depends(get_current_claims)]
+
+
+async def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> User:
     has_refresh_session = exists().where(
         RefreshSession.id == claims.refresh_session_id, RefreshSession.user_id == User.id
     )
