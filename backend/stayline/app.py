@@ -11,6 +11,7 @@ from stayline.error_handlers import register_error_handlers
 from stayline.mail.mailer import Mailer
 from stayline.middleware import register_middleware
 from stayline.routes import api_router
+from stayline.scheduler import create_scheduler
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -19,10 +20,14 @@ def get_operation_id(route: APIRoute) -> str:
 
 def create_app(config: Config, mailer: Mailer) -> FastAPI:
     engine = create_engine(config)
+    session_factory = create_session_factory(engine)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(session_factory, config, mailer)
+        scheduler.start()
         yield
+        scheduler.shutdown()
         await engine.dispose()
 
     app = FastAPI(
@@ -33,7 +38,7 @@ def create_app(config: Config, mailer: Mailer) -> FastAPI:
         openapi_url=None,
     )
     app.state.config = config
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
     register_error_handlers(app)
     register_middleware(app)
     app.include_router(api_router)
