@@ -1,7 +1,6 @@
 from datetime import UTC, datetime, time, timedelta
 from uuid import UUID, uuid4
 
-import bcrypt
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +16,7 @@ from dev.seed.profiles import TravelerProfile
 from dev.seed.traveler import build_traveler_profile
 from stayline.abroad_periods.models import AbroadPeriod
 from stayline.accounts.models import Role, User
+from stayline.auth.passwords import hash_password
 from stayline.clock import get_utc_now
 from stayline.codes import generate_code
 from stayline.config import Config
@@ -24,9 +24,9 @@ from stayline.day_counts import count_days_by_state
 from stayline.residency import ResidencyStatus
 from stayline.settings.models import Settings
 from stayline.sharing.models import Invite, Link
+from stayline.sharing.sent_invites import INVITE_LIFETIME
 from stayline.trips.models import Trip
 
-INVITE_LIFETIME = timedelta(days=14)
 # A trip that was logged in the last 7 days would suppress the weekly reminder.
 MIN_TRIP_AGE = timedelta(days=8)
 
@@ -101,9 +101,7 @@ async def seed_database(session: AsyncSession, config: Config) -> None:
     if await session.scalar(select(User.id).limit(1)):
         return
     year = get_utc_now().year
-    password_hash = bcrypt.hashpw(
-        SEED_PASSWORD.encode(), bcrypt.gensalt(config.bcrypt_rounds)
-    ).decode()
+    password_hash = await hash_password(config, SEED_PASSWORD)
     professional = await insert_user(session, PROFESSIONAL_LOGIN, password_hash)
     second_professional = await insert_user(session, SECOND_PROFESSIONAL_LOGIN, password_hash)
     for profile in [build_traveler_profile(year), *build_client_profiles(year)]:

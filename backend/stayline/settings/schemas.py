@@ -17,7 +17,7 @@ ALERT_KEY_PATTERN = rf"^(19|20)[0-9]{{2}}:({'|'.join(StateCode)})(:detected)?$"
 
 def check_time_zone(time_zone: str) -> str:
     if time_zone not in TIME_ZONE_NAMES:
-        raise ValueError("We don't recognize this time zone. Check your phone's date and time.")
+        raise ValueError("Stayline doesn't recognize this time zone. Check your phone's settings.")
     return time_zone
 
 
@@ -35,7 +35,11 @@ ThresholdDays = Annotated[
     Field(strict=True, ge=1, le=MAX_THRESHOLD_DAYS),
     override_error_message(f"Enter a threshold from 1 to {MAX_THRESHOLD_DAYS} days."),
 ]
-AlertLevels = dict[Annotated[str, Field(pattern=ALERT_KEY_PATTERN)], ResidencyStatus]
+AlertKey = Annotated[str, Field(pattern=ALERT_KEY_PATTERN)]
+AlertLevels = Annotated[
+    dict[AlertKey, ResidencyStatus],
+    override_error_message("Your alerts couldn't be saved. Update the app and try again."),
+]
 
 
 class SettingsUpdate(RequestSchema):

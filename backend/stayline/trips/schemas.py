@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import MISSING, Field, field_validator
 
 from stayline.errors import ErrorResponse
 from stayline.schemas import RequestSchema, ResponseSchema, StorableText
@@ -22,18 +22,8 @@ MAX_INCOME_CENTS = 10_000_000_000
 # The largest integer that a JavaScript number holds exactly.
 MAX_REVISION = 2**53 - 1
 
-City = Annotated[
-    str,
-    Field(max_length=MAX_CITY_LENGTH),
-    override_error_message(f"Enter a city of up to {MAX_CITY_LENGTH} characters."),
-    StorableText,
-]
-Notes = Annotated[
-    str,
-    Field(max_length=MAX_NOTES_LENGTH),
-    override_error_message(f"Enter notes of up to {MAX_NOTES_LENGTH} characters."),
-    StorableText,
-]
+City = Annotated[str, Field(max_length=MAX_CITY_LENGTH), StorableText]
+Notes = Annotated[str, Field(max_length=MAX_NOTES_LENGTH), StorableText]
 IncomeCents = Annotated[
     int,
     Field(strict=True, ge=0, le=MAX_INCOME_CENTS),
@@ -61,7 +51,7 @@ class TripUpdate(TripFields):
     """Replaces the trip's fields. The stored `source` is kept when none is given."""
 
     id: RecordId | None = None
-    source: TripSource | None = None
+    source: TripSource | MISSING = MISSING
     base_revision: Annotated[int, Field(strict=True, ge=0, le=MAX_REVISION)]
 
 

@@ -171,8 +171,6 @@ async def update_trip(
     if trip_update.id not in (None, trip_id):
         raise InvalidFieldsError({"id": "These changes belong to a different trip."})
     column_values = trip_update.model_dump(exclude={"id", "base_revision"}) | {"deleted": False}
-    if trip_update.source is None:
-        del column_values["source"]
     return await apply_trip_change(
         session, owner_id, trip_id, column_values, trip_update.base_revision
     )
