@@ -4,7 +4,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -51,8 +51,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     # SQLAlchemy does not wrap the OSError of a refused or timed out connection attempt.
     @app.exception_handler(OSError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("Responding with 503", exc_info=error)

@@ -6,6 +6,7 @@ from dev.environment import DevEnvironment
 from dev.recording_mailer import RecordingMailer
 from stayline.accounts.models import Role
 from stayline.app import create_app
+from stayline.clock import get_utc_now
 from stayline.config import Config
 from stayline.mail.outbox import deliver_pending_mail
 from stayline.metadata import load_metadata
@@ -62,6 +63,12 @@ def deliver_mails(session_factory, mailer):
         return list(mailer.sent_mails)
 
     return deliver_mails
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """A function that moves the clock forward by a timedelta and freezes it."""
+    return lambda duration: time_machine.move_to(get_utc_now() + duration, tick=False)
 
 
 @pytest.fixture

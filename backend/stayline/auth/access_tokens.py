@@ -19,13 +19,17 @@ class AccessTokenClaims:
     is_expired: bool
 
 
+def load_signing_key(config: Config) -> jwt.Key:
+    return jwt.Key.load(config.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def encode_access_token(config: Config, *, user_id: UUID, refresh_session_id: UUID) -> str:
     payload = {
         "sub": str(user_id),
         "sid": str(refresh_session_id),
         "exp": get_utc_now() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, config.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(config))
 
 
 def decode_access_token(config: Config, access_token: str) -> AccessTokenClaims:
@@ -36,8 +40,7 @@ def decode_access_token(config: Config, access_token: str) -> AccessTokenClaims:
     try:
         payload = jwt.decode(
             access_token,
-            config.jwt_secret.get_secret_value(),
-            algorithms=[SIGNING_ALGORITHM],
+            load_signing_key(config),
             options={"require": ["exp", "sub", "sid"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:

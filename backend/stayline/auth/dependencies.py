@@ -38,7 +38,7 @@ async def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> U
     result = await session.execute(
         select(User, has_refresh_session).where(User.id == claims.user_id)
     )
-    row = result.tuples().one_or_none()
+    row = result.one_or_none()
     if row is None:
         raise AccountDeletedError
     user, is_signed_in = row

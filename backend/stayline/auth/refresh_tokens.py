@@ -9,7 +9,7 @@ from uuid import UUID
 
 import jwt
 
-from stayline.auth.access_tokens import SIGNING_ALGORITHM
+from stayline.auth.access_tokens import load_signing_key
 from stayline.auth.errors import InvalidTokenError
 from stayline.config import Config
 
@@ -18,14 +18,13 @@ REFRESH_AUDIENCE = "refresh"
 
 def generate_refresh_token(config: Config, user_id: UUID) -> str:
     payload = {"sub": str(user_id), "aud": REFRESH_AUDIENCE, "jti": secrets.token_urlsafe(32)}
-    return jwt.encode(payload, config.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(config))
 
 
 def decode_user_id(config: Config, refresh_token: str) -> UUID:
     """Return the user id in a validly signed refresh_token, or raise InvalidTokenError."""
-    secret = config.jwt_secret.get_secret_value()
     try:
-        payload = jwt.decode(refresh_token, secret, [SIGNING_ALGORITHM], audience=REFRESH_AUDIENCE)
+        payload = jwt.decode(refresh_token, load_signing_key(config), audience=REFRESH_AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     return UUID(payload["sub"])
