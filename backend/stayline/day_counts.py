@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import date
-from typing import NamedTuple
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +13,8 @@ from stayline.residency import DEFAULT_THRESHOLD_DAYS, ResidencyStatus, get_resi
 from stayline.settings.models import Settings, Threshold
 from stayline.states import StateCode
 from stayline.trips.models import Trip
+
+TaxYear = Annotated[int, Field(ge=1970, le=date.max.year)]
 
 
 class StateDayCount(NamedTuple):
