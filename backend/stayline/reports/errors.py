@@ -1,9 +1,5 @@
-from http import HTTPStatus
-
-from stayline.errors import ApiError
+from stayline.errors import ServiceUnavailableError
 
 
-class ReportTimeoutError(ApiError):
-    status_code = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "report_timeout"
+class ReportTimeoutError(ServiceUnavailableError):
     message = "The report is taking too long to make. Try again in a few minutes, or export a CSV."

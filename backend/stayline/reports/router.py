@@ -8,7 +8,6 @@ from stayline.errors import describe_errors
 from stayline.exports.attachments import build_attachment, describe_attachment
 from stayline.exports.schemas import ClientIdQuery
 from stayline.exports.service import load_year_record
-from stayline.reports.errors import ReportTimeoutError
 from stayline.reports.worker import render_report_in_worker
 
 PDF_MEDIA_TYPE = "application/pdf"
@@ -19,7 +18,7 @@ router = APIRouter(
     prefix="/export",
     tags=["exports"],
     default_response_class=Response,
-    responses=describe_errors(*AUTHORIZATION_ERRORS, ClientNotFoundError, ReportTimeoutError),
+    responses=describe_errors(*AUTHORIZATION_ERRORS, ClientNotFoundError),
 )
 
 

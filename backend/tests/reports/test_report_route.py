@@ -53,4 +53,4 @@ async def test_a_report_past_the_timeout_is_an_error(traveler, monkeypatch):
 
     response = await traveler.client.get("/export/2025.pdf")
 
-    assert (response.status_code, response.json()["code"]) == (503, "report_timeout")
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
