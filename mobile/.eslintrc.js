@@ -40,7 +40,13 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android', 'ios', 'build', 'src/api/schema.d.ts'],
+  ignorePatterns: [
+    'android',
+    'ios',
+    'build',
+    'src/api/schema.d.ts',
+    'src/tracking/stateBoundaries.js',
+  ],
   settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
   rules: {
     curly: ['error', 'all'],
