@@ -1,10 +1,14 @@
 """Routes for the preview's control panel and the end-to-end tests."""
 
+from http import HTTPStatus
+
 from fastapi import APIRouter, Request
 
 from dev.logins import DEV_LOGINS, DevLogin
 from dev.recording_mailer import RecordingMailer
-from stayline.schemas import ResponseSchema
+from dev.reminders import run_reminder_job
+from stayline.config import AppConfig
+from stayline.schemas import EmailAddress, RequestSchema, ResponseSchema
 
 router = APIRouter(prefix="/dev")
 
@@ -14,6 +18,10 @@ class MailResponse(ResponseSchema):
     subject: str
     text: str
     html: str
+
+
+class ReminderRequest(RequestSchema):
+    email: EmailAddress
 
 
 @router.get("/mail")
@@ -29,3 +37,8 @@ async def list_mails(request: Request, to: str | None = None) -> list[MailRespon
 @router.get("/logins")
 async def list_logins() -> list[DevLogin]:
     return DEV_LOGINS
+
+
+@router.post("/reminders", status_code=HTTPStatus.ACCEPTED)
+async def trigger_reminder(body: ReminderRequest, request: Request, config: AppConfig) -> None:
+    await run_reminder_job(request.app.state.session_factory, config, body.email)
