@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import signal
+import socket
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -28,6 +29,15 @@ from stayline.config import Config
 LOOPBACK_HOST = "127.0.0.1"
 DEV_JWT_SECRET = SecretStr("stayline-development-only-jwt-secret")
 MIN_BCRYPT_ROUNDS = 4
+
+
+def check_port_available(port: int) -> None:
+    try:
+        socket.create_server((LOOPBACK_HOST, port)).close()
+    except OSError:
+        raise SystemExit(
+            f"Cannot listen on port {port}. Stop the process that uses it, or set API_PORT in .env."
+        ) from None
 
 
 async def check_database_server(database_url: str) -> None:
@@ -81,6 +91,7 @@ def print_startup_message(config: Config) -> None:
 
 
 async def run_server(environment: DevEnvironment, *, is_temporary: bool) -> None:
+    check_port_available(environment.api_port)
     await check_database_server(environment.database_url)
     stop_event = capture_stop_signals()
     async with prepare_database(environment.database_url, is_temporary=is_temporary) as url:

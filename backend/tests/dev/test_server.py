@@ -2,7 +2,7 @@ import socket
 
 import pytest
 
-from dev.server import check_database_server
+from dev.server import check_database_server, check_port_available
 
 
 @pytest.fixture
@@ -25,3 +25,11 @@ async def test_unreachable_database_gives_one_line_without_the_password(closed_p
 async def test_malformed_database_url_names_the_expected_form(database_url):
     with pytest.raises(SystemExit, match="DATABASE_URL must have the form"):
         await check_database_server(database_url)
+
+
+def test_port_in_use_names_the_variable():
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        used_port = server_socket.getsockname()[1]
+
+        with pytest.raises(SystemExit, match="API_PORT"):
+            check_port_available(used_port)
