@@ -60,6 +60,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: [...TEST_FILES, 'test/**', 'e2e/**'],

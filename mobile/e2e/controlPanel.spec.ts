@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+import { createTraveler, expect, NAMED_POSITIONS, test } from './support';
+
+test.use({ viewport: { width: 1440, height: 900 } });
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+});
+
+function getApp(page: Page) {
+  return page.getByTitle('Stayline app').contentFrame();
+}
+
+function getDeviceState(page: Page) {
+  return getApp(page)
+    .locator('body')
+    .evaluate(() => window.previewControls.getDeviceState());
+}
+
+function getChip(page: Page, groupName: string, name: string) {
+  return page.getByRole('group', { name: groupName }).getByRole('button', { name });
+}
+
+async function signInAsTraveler(page: Page) {
+  await page.getByRole('button', { name: 'Sign in as Sam Rivera' }).click();
+  await expect(getApp(page).getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+}
+
+test('shows the app without the panel at phone width', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(page.getByRole('region', { name: 'test logins' })).toBeHidden();
+});
+
+test('switches from one test login to another with one click', async ({ page }) => {
+  await signInAsTraveler(page);
+
+  await page.getByRole('button', { name: 'Sign in as Alex Morgan' }).click();
+
+  await expect(getApp(page).getByRole('tab', { name: 'Clients' })).toBeVisible();
+});
+
+test("fails the app's requests in airplane mode", async ({ page }) => {
+  await getChip(page, 'Connection', 'Airplane mode').click();
+
+  await page.getByRole('button', { name: 'Sign in as Sam Rivera' }).click();
+
+  await expect(page.getByRole('region', { name: 'test logins' }).getByRole('alert')).toBeVisible();
+});
+
+test("opens a reminder mail's button in the app", async ({ page }) => {
+  const { email } = await createTraveler();
+  await signInAsTraveler(page);
+  await page.getByLabel('Weekly reminder to').fill(email);
+  await page.getByRole('button', { name: 'Send now' }).click();
+  await page.getByRole('button', { name: email }).filter({ hasText: 'Time to log' }).click();
+
+  await page
+    .getByTitle('Mail body')
+    .contentFrame()
+    .getByRole('link', { name: 'Add a trip' })
+    .click();
+
+  await expect(getApp(page).getByRole('heading', { name: 'New trip' })).toBeVisible();
+});
+
+test('opens a typed link in the app', async ({ page }) => {
+  await signInAsTraveler(page);
+
+  await page.getByLabel('Link').fill('app://trip/new');
+  await page.getByRole('button', { name: 'Open link' }).click();
+
+  await expect(getApp(page).getByRole('heading', { name: 'New trip' })).toBeVisible();
+});
+
+test('sets a named position', async ({ page }) => {
+  await getChip(page, 'Place', 'Miami').click();
+
+  expect((await getDeviceState(page)).position).toEqual(NAMED_POSITIONS.Miami);
+});
+
+test('sets typed coordinates with their date', async ({ page }) => {
+  await page.getByLabel('Latitude').fill('48.86');
+  await page.getByLabel('Longitude').fill('-113.436');
+  await page.getByLabel('Date').fill('2026-03-03');
+  await page.getByRole('button', { name: 'Set position' }).click();
+
+  expect((await getDeviceState(page)).position).toEqual({
+    latitude: 48.86,
+    longitude: -113.436,
+    date: '2026-03-03',
+  });
+});
+
+test('keeps permissions and answers after a reload', async ({ page }) => {
+  await getChip(page, 'Answer to a location request', 'Never').click();
+  await getChip(page, 'Notification access', 'Allow').click();
+
+  await page.reload();
+
+  await expect(getChip(page, 'Notification access', 'Allow')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
+  expect(await getDeviceState(page)).toMatchObject({
+    locationAnswer: 'denied',
+    notificationPermission: 'granted',
+  });
+});

@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export * from './accounts';
+export * from './api';
+export * from './app';
+export * from './dates';
+export * from './device';
+export * from './files';
+export * from './fixtures';
+export * from './mail';
+export * from './records';
+export * from './sharing';
