@@ -9,11 +9,14 @@ from pydantic import (
     ValidationError,
     ValidatorFunctionWrapHandler,
     WrapValidator,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
+from stayline.validation_messages import UNREADABLE_BODY_MESSAGE, UNSTORABLE_CHARACTER_MESSAGE
+
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
-UNSTORABLE_CHARACTER_MESSAGE = "This contains a character that can't be saved."
+MAX_FIELD_COUNT = 32
 
 
 class ResponseSchema(BaseModel):
@@ -31,6 +34,14 @@ class RequestSchema(BaseModel):
     """A request body: camelCase in JSON. An unknown field is a validation error."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, data: object) -> object:
+        # Building an error for each unknown field of a 2 MB body blocks the event loop for seconds.
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            raise ValueError(UNREADABLE_BODY_MESSAGE)
+        return data
 
 
 def check_storable_text(text: str) -> str:

@@ -6,12 +6,10 @@ from typing import get_args
 from pydantic_core import ErrorDetails
 from pydantic_core.core_schema import ErrorType
 
-from stayline.schemas import UNSTORABLE_CHARACTER_MESSAGE
-
-MAX_REPORTED_FIELDS = 50
 BUILT_IN_ERROR_TYPES = frozenset(get_args(ErrorType))
 
 UNREADABLE_BODY_MESSAGE = "Stayline couldn't read what was sent. Update the app and try again."
+UNSTORABLE_CHARACTER_MESSAGE = "This contains a character that can't be saved."
 DEFAULT_MESSAGE = "This isn't valid. Check it and try again."
 MESSAGE_TEMPLATES = {
     "missing": "This is required.",
@@ -49,6 +47,4 @@ def get_field_message(error: ErrorDetails) -> str:
 
 
 def build_field_messages(errors: Sequence[ErrorDetails]) -> dict[str, str]:
-    return {
-        get_field_name(error): get_field_message(error) for error in errors[:MAX_REPORTED_FIELDS]
-    }
+    return {get_field_name(error): get_field_message(error) for error in errors}

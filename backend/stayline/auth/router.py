@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, BackgroundTasks, Request, Response
 
 from stayline.accounts.errors import EmailTakenError
 from stayline.auth import service
@@ -84,8 +84,17 @@ async def confirm_email(
     response_class=Response,
     responses=describe_errors(RateLimitedError),
 )
-async def request_password_reset(body: PasswordResetRequest, session: DatabaseSession) -> None:
-    await service.request_password_reset(session, body.email)
+async def request_password_reset(
+    body: PasswordResetRequest,
+    request: Request,
+    background_tasks: BackgroundTasks,
+    session: DatabaseSession,
+) -> None:
+    await service.record_reset_request(session, body.email)
+    # Runs after the response, whose timing would otherwise reveal that the account exists.
+    background_tasks.add_task(
+        service.issue_reset_code, request.app.state.session_factory, body.email
+    )
 
 
 @router.post(

@@ -29,6 +29,7 @@ from stayline.auth.schemas import (
 )
 from stayline.clock import get_utc_now
 from stayline.config import Config
+from stayline.database import SessionFactory
 from stayline.rate_limits.service import RateLimit, record_attempt
 from stayline.settings.models import DEFAULT_TIME_ZONE, Settings
 from stayline.settings.schemas import TIME_ZONE_NAMES
@@ -106,12 +107,16 @@ async def confirm_email(session: AsyncSession, user: User, code: str) -> None:
     await session.commit()
 
 
-async def request_password_reset(session: AsyncSession, email: str) -> None:
+async def record_reset_request(session: AsyncSession, email: str) -> None:
     await record_code_request(session, email, CodePurpose.PASSWORD_RESET)
-    user = await find_and_lock_user(session, User.email == email)
-    if user is not None:
-        await issue_code(session, user, CodePurpose.PASSWORD_RESET)
     await session.commit()
+
+
+async def issue_reset_code(session_factory: SessionFactory, email: str) -> None:
+    async with session_factory.begin() as session:
+        user = await find_and_lock_user(session, User.email == email)
+        if user is not None:
+            await issue_code(session, user, CodePurpose.PASSWORD_RESET)
 
 
 async def confirm_password_reset(

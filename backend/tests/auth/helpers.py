@@ -2,6 +2,8 @@
 
 import re
 
+from httpx import ASGITransport, AsyncClient
+
 from stayline.codes import CODE_ALPHABET, CODE_LENGTH
 from tests.builders import PASSWORD
 
@@ -9,6 +11,11 @@ EMAIL = "sam@example.com"
 UNKNOWN_EMAIL = "nobody@example.com"
 NEW_PASSWORD = "a-new-password"
 WRONG_CODE = "00000000"
+
+
+def create_client(app, client_address="127.0.0.1"):
+    transport = ASGITransport(app, client=(client_address, 50000))
+    return AsyncClient(transport=transport, base_url=app.state.config.public_url)
 
 
 async def post_sign_up(client, **overrides):

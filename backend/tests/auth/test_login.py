@@ -3,9 +3,16 @@ import threading
 from unittest.mock import Mock
 
 import bcrypt
-from httpx import ASGITransport, AsyncClient
 
-from tests.auth.helpers import EMAIL, UNKNOWN_EMAIL, get_account, get_error, log_in, sign_up
+from tests.auth.helpers import (
+    EMAIL,
+    UNKNOWN_EMAIL,
+    create_client,
+    get_account,
+    get_error,
+    log_in,
+    sign_up,
+)
 
 
 async def fail_logins(client, attempt_count, email=EMAIL):
@@ -103,8 +110,7 @@ async def test_does_not_limit_concurrent_successful_logins(client):
 async def test_failures_do_not_lock_out_another_client_address(app, client):
     await sign_up(client)
     await fail_logins(client, 10)
-    transport = ASGITransport(app, client=("203.0.113.7", 50000))
 
-    response = await log_in(AsyncClient(transport=transport, base_url=client.base_url))
+    response = await log_in(create_client(app, "203.0.113.7"))
 
     assert response.status_code == 200

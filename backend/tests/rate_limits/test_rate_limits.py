@@ -2,10 +2,9 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from stayline.app import create_app
-from tests.auth.helpers import UNKNOWN_EMAIL, request_reset
+from tests.auth.helpers import UNKNOWN_EMAIL, create_client, request_reset
 
 
 async def exhaust_reset_limit(client):
@@ -47,7 +46,7 @@ async def test_counts_each_key_separately(client):
 
 async def test_holds_when_requests_race_on_two_servers(client, config, mailer):
     second_app = create_app(config, mailer)
-    second_client = AsyncClient(transport=ASGITransport(second_app), base_url=client.base_url)
+    second_client = create_client(second_app)
 
     responses = await asyncio.gather(*map(request_reset, [client, second_client] * 10))
     await second_app.state.session_factory.kw["bind"].dispose()
