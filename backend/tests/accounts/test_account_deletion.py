@@ -1,12 +1,12 @@
 from datetime import date, timedelta
 
 import pytest
-from stayline.reminders.models import ReminderClaim
 
 from stayline.abroad_periods.models import AbroadPeriod
 from stayline.accounts.models import Role
 from stayline.location_days.models import LocationDay
 from stayline.metadata import load_metadata
+from stayline.reminders.models import ReminderClaim
 from stayline.settings.models import Threshold
 from tests.accounts.helpers import accept_invite, create_invite
 from tests.auth.helpers import (
