@@ -4,6 +4,8 @@ import path from 'node:path';
 import { defineConfig, loadEnv, type Plugin } from 'vite';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '..');
+const APP_FILES = /\/mobile\/src\/.*\.tsx?$/;
+const SWIPEABLE_FILES = /\/ReanimatedSwipeable\/.*\.js$/;
 
 // Libraries ship their browser implementations as .web.js files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -12,14 +14,11 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const SHARED_ROLLDOWN_OPTIONS = { shimMissingExports: true };
 
 /** Reanimated reads a worklet's dependencies from data that this Babel plugin attaches. */
-function compileWorklets(): Plugin {
+function compileWorklets(filePatterns: RegExp[]): Plugin {
   return {
     name: 'compile-worklets',
     transform: {
-      filter: {
-        id: [/\/mobile\/src\/.*\.tsx?$/, /\/ReanimatedSwipeable\/.*\.js$/],
-        code: 'react-native-reanimated',
-      },
+      filter: { id: filePatterns, code: 'react-native-reanimated' },
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
@@ -40,7 +39,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: path.join(import.meta.dirname, 'dev'),
     clearScreen: false,
-    plugins: [react(), compileWorklets()],
+    plugins: [react(), compileWorklets([APP_FILES, SWIPEABLE_FILES])],
     define: {
       __DEV__: JSON.stringify(mode === 'development'),
       global: 'globalThis',
@@ -51,7 +50,7 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         ...SHARED_ROLLDOWN_OPTIONS,
         resolve: { extensions: EXTENSIONS },
-        plugins: [compileWorklets()],
+        plugins: [compileWorklets([SWIPEABLE_FILES])],
       },
     },
     build: {

@@ -2,7 +2,6 @@ import type { Unsubscribe } from '../src/platform/services';
 import type { AppRuntime } from '../src/runtime/appRuntime';
 import { foregroundEvents, linkEvents } from './deviceEvents';
 import { type DeviceSettings, type DeviceState, deviceStore, updateDevice } from './deviceStore';
-import { secureStorage } from './standIns/storage';
 
 export interface Credentials {
   email: string;
@@ -44,9 +43,7 @@ export function createPreviewControls(
     openLink: linkEvents.emit,
     async signIn({ email, password }) {
       await startup;
-      if (await secureStorage.readSecret()) {
-        await runtime.auth.signOut();
-      }
+      await runtime.auth.signOut();
       await runtime.auth.signIn({ email, password });
     },
   };

@@ -30,6 +30,11 @@
 
   header {
     grid-column: 1 / -1;
+
+    .button {
+      background: var(--surface);
+      box-shadow: var(--shadow-card);
+    }
   }
 
   h1 {

@@ -95,4 +95,5 @@ pre.file-preview {
 object.file-preview {
   display: grid;
   place-items: center;
+  border-radius: 6px;
 }
