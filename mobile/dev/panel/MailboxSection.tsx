@@ -39,6 +39,12 @@ export function MailboxSection({ onOpenLink }: { onOpenLink(link: string): void 
         submitLabel="Send now"
         onSubmit={reminder.mutate}
       />
+      {reminder.isSuccess && (
+        <p className="secondary" role="status">
+          The reminder job ran. It skips anyone who logged a trip in the past week or turned
+          reminders off.
+        </p>
+      )}
       {mails.length === 0 ? (
         <p className="secondary">No mail yet. Everything the server sends shows up here.</p>
       ) : (

@@ -38,6 +38,7 @@ export function getAppLink(mail: RecordedMail) {
   return link;
 }
 
+/** Runs the real reminder job, which can skip a traveler who has recently saved a trip. */
 export async function sendWeeklyReminder(email: string) {
   await callApi('POST', '/dev/reminders', { body: { email } });
   return waitForMail(email, /app:\/\/trip\/new/);
