@@ -3,6 +3,7 @@ import type { StateCode } from '../domain/states';
 
 export type StateProperties = { stateCode: StateCode };
 
+/** Each geometry is the part of one state that lies in one tile of a grid. */
 export type StateTopology = Topology<{ states: GeometryCollection<StateProperties> }>;
 
 /**
