@@ -10,8 +10,8 @@ const SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 50;
 // Leaves room for titles, totals and repeated headers, which the row limit does not count.
 const MAX_SCANNED_ROW_COUNT = MAX_ROW_COUNT * 2;
-// Each unclosed quote can cost a scan to the end of the text.
-const MAX_QUOTE_ERROR_COUNT = 20;
+// Bounds the rescans: from each unclosed quote, papaparse can read to the end of the text.
+const MAX_QUOTE_ERROR_COUNT = 200;
 
 export interface CsvRow {
   rowNumber: number;
@@ -29,11 +29,17 @@ function countHeaderColumns(sample: string, dialect: Dialect): number {
   return Math.max(0, ...rows.map(cells => findColumns(cells).size));
 }
 
+/** Splitting at LF also reads CRLF and a mix of both: the CR is trimmed with the last cell. */
+function detectNewline(sample: string): Dialect['newline'] {
+  const unquotedText = sample.replace(/"[^"]*"/g, '');
+  const [firstLineBreak = '\n'] = /[\r\n]+/.exec(unquotedText) ?? [];
+  return firstLineBreak.includes('\n') ? '\n' : '\r';
+}
+
 /** papaparse infers a delimiter from row lengths, which a title or a decimal comma distorts. */
 function detectDialect(text: string, delimiters: readonly string[]): Dialect {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  // Splitting at LF also reads CRLF and a mix of both: the CR is trimmed with the last cell.
-  const newline = Papa.parse(sample, { preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
+  const newline = detectNewline(sample);
   const columnCounts = delimiters.map(delimiter =>
     countHeaderColumns(sample, { delimiter, newline }),
   );
@@ -47,6 +53,7 @@ export function readCsvRows(fileText: string): CsvRow[] {
   const dialect = detectDialect(csvText, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
   const rows: CsvRow[] = [];
   let rowNumber = 0;
+  let quoteErrorCount = 0;
 
   /** Appends to `rows`, and returns the text after the line of the first quote error. */
   function readUntilQuoteError(text: string): string {
@@ -54,6 +61,8 @@ export function readCsvRows(fileText: string): CsvRow[] {
     let unreadText = '';
     Papa.parse<string[]>(text, {
       ...dialect,
+      // Fast mode splits the whole text before the first step can refuse it.
+      fastMode: false,
       step: ({ data: cells, errors, meta }, parser) => {
         const hasQuoteError = errors.length > 0;
         rowNumber += 1;
@@ -64,6 +73,7 @@ export function readCsvRows(fileText: string): CsvRow[] {
           throw new InvalidFileError(TOO_MANY_ROWS_MESSAGE);
         }
         if (hasQuoteError) {
+          quoteErrorCount += errors.length;
           unreadText = text.slice(text.indexOf(dialect.newline, rowOffset) + 1);
           parser.abort();
         }
@@ -74,8 +84,8 @@ export function readCsvRows(fileText: string): CsvRow[] {
   }
 
   let remainingText = csvText + dialect.newline;
-  for (let errorCount = 0; remainingText !== ''; errorCount += 1) {
-    if (errorCount > MAX_QUOTE_ERROR_COUNT) {
+  while (remainingText !== '') {
+    if (quoteErrorCount > MAX_QUOTE_ERROR_COUNT) {
       throw new InvalidFileError(
         `Many rows, such as row ${rowNumber}, have a quotation mark (") out of place. Remove those marks and choose the file again.`,
         rowNumber,

@@ -5,6 +5,7 @@ import type { AmbiguousDate, DateOrder } from './types';
 
 const MAX_DATE_LENGTH = 60;
 const TWO_DIGIT_YEAR_PIVOT = 70;
+const NUMERIC_DATE_PATTERN = /^\d+[-/.]\d+[-/.]\d+$/;
 const WEEKDAY_PATTERN = /^'?(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+)?/;
 const TIME_PATTERN =
   /(?:t|,?\s+(?:at\s+)?)\d{1,2}(?::\d\d[\d:.]*(?:\s*[ap]\.?m\.?)?|\s*[ap]\.?m\.?)\s*(?:z|utc|[a-z]{1,3}t)?\s*(?:[+-][\d:]+)?$/;
@@ -12,6 +13,8 @@ const YEAR_FIRST_PATTERN = /^(\d{4})([-/. ])(\d{1,2}|[a-z]+)\2(\d{1,2})$/;
 const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2}|[a-z]+)[-/.\s]+(\d{1,2}|[a-z]+)[-/.,'\s]+(\d{4}|\d\d)$/;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
+// A serial number is not converted: its epoch is 1900 or 1904, depending on the workbook.
+const SERIAL_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
 const ORDER_LABELS: Record<DateOrder, string> = { monthFirst: 'month', dayFirst: 'day' };
 
 /** A cell's date in each order: null where it has none, and equal where order does not matter. */
@@ -43,6 +46,10 @@ function parseDateParts(yearText: string, monthText: string, dayText: string): C
 
 /** A time is dropped without conversion: the date counts as the traveler wrote it. */
 function normalizeDateText(text: string): string {
+  // Most cells need none of the replacements, which are slow without a JIT compiler.
+  if (NUMERIC_DATE_PATTERN.test(text)) {
+    return text;
+  }
   return text
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, '')
@@ -105,6 +112,11 @@ export function resolveDate(cell: DateCell, dateOrder: DateOrder, label: string)
   if (cell.monthFirst || cell.dayFirst) {
     throw new InvalidRowError(
       `${subject} doesn't have the ${ORDER_LABELS[dateOrder]} first, like the rest of the file. Swap its day and month.`,
+    );
+  }
+  if (SERIAL_NUMBER_PATTERN.test(cell.text)) {
+    throw new InvalidRowError(
+      `${subject} was saved as a number. Format that column as dates and save the file again.`,
     );
   }
   throw new InvalidRowError(

@@ -20,7 +20,7 @@ for (const code of STATE_CODES) {
   }
 }
 
-function findState(cell: string): StateCode | undefined {
+export function findState(cell: string): StateCode | undefined {
   return STATE_CODES_BY_NAME.get(normalizeName(cell));
 }
 

@@ -1,4 +1,5 @@
 import { removeFormulaGuard } from '../formulaGuard';
+import { STATUS_LABELS } from '../residencyStatus';
 import { SUMMARY_HEADER } from '../tripExport';
 import { type ColumnName, findColumns } from './columns';
 import type { CsvRow } from './csvRows';
@@ -6,10 +7,11 @@ import { type DateCell, isDateCell, readDateCell } from './dateCell';
 import { InvalidFileError } from './errors';
 import { type Header, parseHeader, validateHeader } from './header';
 import { MAX_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from './importFile';
+import { findState } from './locationCells';
 
-const DATE_HINT_PATTERN = /\d\D+\d/;
+const DATE_HINT_PATTERN = /\d\D+\d|^\d{5}/;
 const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?\b|\btotals?:?$|^sum:?$/i;
-const SUMMARY_ROW_PATTERN = /^[a-z]{2},\d+,\d+,[a-z]+$/;
+const NO_BREAK_SPACE_PATTERN = /[\u00A0\u202F]/g;
 const NO_HEADER_MESSAGE =
   'This file has no row of column names that Stayline knows. Add one above your trips, with “Start date”, “End date” and “State”.';
 
@@ -30,31 +32,47 @@ export function getCell(record: TripRecord, columnName: ColumnName): string {
 
 export function getFreeText(record: TripRecord, columnName: ColumnName): string | null {
   const cell = getRawCell(record, columnName);
-  return removeFormulaGuard(record.header.isExport ? cell : cell.trim()) || null;
+  const text = record.header.isExport ? cell : cell.trim().replace(NO_BREAK_SPACE_PATTERN, ' ');
+  return removeFormulaGuard(text) || null;
 }
 
 export function readDateCells(record: TripRecord): [start: DateCell, end: DateCell] {
-  return [readDateCell(getCell(record, 'startDate')), readDateCell(getCell(record, 'endDate'))];
+  const startCell = readDateCell(getCell(record, 'startDate'));
+  return [startCell, record.header.isDaily ? startCell : readDateCell(getCell(record, 'endDate'))];
 }
 
-/** True for a row of totals, and for a row of the summary block of an export. */
-function isAggregateRow({ cells }: CsvRow): boolean {
-  const values = cells.map(cell => cell.trim().toLowerCase()).filter(value => value !== '');
-  const line = values.join(',');
+/** True for totals, for the summary block of an export, and for a template's unused row. */
+function isAuxiliaryRow(record: TripRecord): boolean {
+  const values = record.cells.map(cell => cell.trim().toLowerCase()).filter(value => value !== '');
+  if (record.hasQuoteError || values.some(isDateCell)) {
+    return false;
+  }
   return (
-    line === SUMMARY_HEADER.join(',') ||
-    SUMMARY_ROW_PATTERN.test(line) ||
-    (TOTAL_LABEL_PATTERN.test(values[0]) && !values.some(isDateCell))
+    TOTAL_LABEL_PATTERN.test(values[0]) ||
+    SUMMARY_HEADER.every(name => values.includes(name)) ||
+    values.some(value => Object.hasOwn(STATUS_LABELS, value)) ||
+    [...record.header.columns.keys()].every(name => name === 'duration' || !getCell(record, name))
   );
+}
+
+/** Sorting a whole sheet moves its header below the trips, which must not pass for a title. */
+function listRecordsAbove(header: Header, rows: readonly CsvRow[]): TripRecord[] {
+  return rows
+    .filter(row => row.rowNumber < header.rowNumber)
+    .map(row => ({ ...row, header }))
+    .filter(
+      record => isDateCell(getCell(record, 'startDate')) && findState(getCell(record, 'state')),
+    );
 }
 
 /** Omits titles, headers and totals. A later header replaces the columns of an earlier one. */
 export function listTripRecords(rows: readonly CsvRow[]): TripRecord[] {
-  const records: TripRecord[] = [];
+  let records: TripRecord[] = [];
   let header: Header | null = null;
   for (const row of rows) {
     if (!header) {
       header = parseHeader(row);
+      records = header ? listRecordsAbove(header, rows) : [];
       continue;
     }
     const record: TripRecord = { ...row, header };
@@ -66,7 +84,7 @@ export function listTripRecords(rows: readonly CsvRow[]): TripRecord[] {
     const laterHeader = findColumns(row.cells).size > 1 ? parseHeader(row) : null;
     if (laterHeader) {
       header = laterHeader;
-    } else if (!isAggregateRow(row)) {
+    } else if (!isAuxiliaryRow(record)) {
       records.push(record);
     }
   }
