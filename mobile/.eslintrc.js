@@ -61,6 +61,7 @@ module.exports = {
   },
   overrides: [
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['test/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: [...TEST_FILES, 'test/**', 'e2e/**'],

@@ -22,3 +22,9 @@ export function indexItems<Item, Key>(
 ): Map<Key, Item> {
   return new Map(items.map(item => [getKey(item), item]));
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -1,4 +1,4 @@
-import type { ResidencyStatus } from './residencyStatus';
+import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
 import type { StateCode } from './states';
 
 export const DEFAULT_THRESHOLD_DAYS = 183;
@@ -41,4 +41,15 @@ export function indexThresholds(stateThresholds: readonly StateThreshold[]): Thr
 
 export function getThresholdDays(thresholds: Thresholds, state: StateCode): number {
   return thresholds[state] ?? DEFAULT_THRESHOLD_DAYS;
+}
+
+/** Applies `changes` as the server does: each key of `lastAlertByState` keeps its higher status. */
+export function mergeSettings(settings: Settings, changes: Partial<Settings>): Settings {
+  const lastAlertByState = { ...settings.lastAlertByState };
+  for (const [key, status] of Object.entries(changes.lastAlertByState ?? {})) {
+    if (isHigherStatus(status, lastAlertByState[key] ?? 'safe')) {
+      lastAlertByState[key] = status;
+    }
+  }
+  return { ...settings, ...changes, lastAlertByState };
 }

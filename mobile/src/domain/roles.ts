@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { traveler: 'Traveler', professional: 'Tax professional' } as const;
