@@ -1,0 +1,7 @@
+import type { ApiClient } from '../api/apiClient';
+import type { PlatformServices } from '../platform/services';
+
+/** Everything outside the app. Each entry point passes its own implementations. */
+export interface Services extends PlatformServices {
+  api: ApiClient;
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+
+export interface ToastContent {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): unknown };
+}
+
+export interface ToastState {
+  toast: ToastContent | null;
+  /** A bottom sheet covers the app, so while one is open it renders the toast itself. */
+  openSheetCount: number;
+  showToast(toast: ToastContent): void;
+  hideToast(): void;
+  /** Returns the function that unregisters the sheet. */
+  registerSheet(): () => void;
+}
+
+export function getToastDurationMs(toast: ToastContent): number {
+  return toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>(setState => ({
+    toast: null,
+    openSheetCount: 0,
+    showToast: toast => setState({ toast }),
+    hideToast: () => setState({ toast: null }),
+    registerSheet() {
+      setState(state => ({ openSheetCount: state.openSheetCount + 1 }));
+      return () => setState(state => ({ openSheetCount: state.openSheetCount - 1 }));
+    },
+  }));
+}

@@ -1,0 +1,47 @@
+import { MAX_BATCH_SIZE } from '../api/trips';
+import type { ServerTrip } from '../api/types';
+import { indexItems } from '../domain/collections';
+import { getRecordKeys, type Operation } from '../stores/operations';
+
+export type CreateTripOperation = Extract<Operation, { type: 'createTrip' }>;
+
+/** Omits failed operations, and later operations on the same records. */
+export function listSendableOperations(operations: readonly Operation[]): Operation[] {
+  const blockedKeys = new Set<string>();
+  const sendableOperations: Operation[] = [];
+  for (const operation of operations) {
+    const recordKeys = getRecordKeys(operation);
+    if (operation.failure || recordKeys.some(key => blockedKeys.has(key))) {
+      recordKeys.forEach(key => blockedKeys.add(key));
+    } else {
+      sendableOperations.push(operation);
+    }
+  }
+  return sendableOperations;
+}
+
+/** Returns the consecutive creates at the start of `operations` that fit in one request. */
+export function takeCreateBatch(operations: readonly Operation[]): CreateTripOperation[] {
+  const batch: CreateTripOperation[] = [];
+  for (const operation of operations.slice(0, MAX_BATCH_SIZE)) {
+    if (operation.type !== 'createTrip') {
+      break;
+    }
+    batch.push(operation);
+  }
+  return batch;
+}
+
+/** Returns the edits and deletes of `storedTrips`, each based on its trip's new revision. */
+export function rebaseOperations(
+  operations: readonly Operation[],
+  storedTrips: readonly ServerTrip[],
+): Operation[] {
+  const storedTripsById = indexItems(storedTrips, ({ id }) => id);
+  return operations
+    .filter(operation => 'baseRevision' in operation)
+    .flatMap(operation => {
+      const storedTrip = storedTripsById.get(operation.tripId);
+      return storedTrip ? [{ ...operation, baseRevision: storedTrip.revision }] : [];
+    });
+}

@@ -1,0 +1,87 @@
+import type { AuthorizedApi } from '../api/apiClient';
+import { type ApiError, isRejection } from '../api/apiError';
+import type { Operation } from '../stores/operations';
+import type { RecordStore } from '../stores/recordStore';
+import type { ServerUpdate } from '../stores/serverRecords';
+import {
+  type CreateTripOperation,
+  listSendableOperations,
+  rebaseOperations,
+  takeCreateBatch,
+} from './operationQueue';
+import { sendOperation } from './sendOperation';
+
+function completeOperations(
+  store: RecordStore,
+  sentOperations: readonly Operation[],
+  update: ServerUpdate,
+): Promise<void> {
+  const sentSequences = new Set(sentOperations.map(({ sequence }) => sequence));
+  return store.updateRecords(async (writer, { operations }) => {
+    const unsentOperations = operations.filter(({ sequence }) => !sentSequences.has(sequence));
+    await writer.saveServerUpdate(update);
+    await writer.replaceOperations(rebaseOperations(unsentOperations, update.trips ?? []));
+    await writer.removeOperations(sentOperations);
+  });
+}
+
+function markOperationFailed(
+  store: RecordStore,
+  operation: Operation,
+  { code, message, currentTrip }: ApiError,
+): Promise<void> {
+  return store.updateRecords(async writer => {
+    if (currentTrip) {
+      await writer.saveServerUpdate({ trips: [currentTrip] });
+    }
+    await writer.replaceOperations([{ ...operation, failure: { code, message } }]);
+  });
+}
+
+async function pushOperation(
+  api: AuthorizedApi,
+  store: RecordStore,
+  operation: Operation,
+): Promise<void> {
+  try {
+    await completeOperations(store, [operation], await sendOperation(api, operation));
+  } catch (error) {
+    if (!isRejection(error)) {
+      throw error;
+    }
+    await markOperationFailed(store, operation, error);
+  }
+}
+
+async function pushCreateBatch(
+  api: AuthorizedApi,
+  store: RecordStore,
+  batch: readonly CreateTripOperation[],
+): Promise<void> {
+  try {
+    const trips = batch.map(({ tripId, fields }) => ({ ...fields, id: tripId }));
+    await completeOperations(store, batch, await api.trips.createTrips({ trips }));
+  } catch (error) {
+    if (!isRejection(error)) {
+      throw error;
+    }
+    // The server stores a batch whole or not at all. Single requests isolate the rejected trip.
+    for (const operation of batch) {
+      await pushOperation(api, store, operation);
+    }
+  }
+}
+
+/** Sends the queue in order. Rejects at the first transient error and keeps that operation. */
+export async function pushOperations(api: AuthorizedApi, store: RecordStore): Promise<void> {
+  let operations = listSendableOperations(store.getState().operations);
+  while (operations.length > 0) {
+    const batch = takeCreateBatch(operations);
+    if (batch.length > 1) {
+      await pushCreateBatch(api, store, batch);
+    } else {
+      await pushOperation(api, store, operations[0]);
+    }
+    operations = listSendableOperations(store.getState().operations);
+  }
+}
