@@ -1,0 +1,42 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCount } from '../../domain/text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useUnsyncedChangeCount } from '../../hooks/useTraveler';
+import { createStyleHook, fonts, radii, spacing, useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export function OfflineBanner(): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const changeCount = useUnsyncedChangeCount();
+  const message =
+    changeCount > 0
+      ? `Offline. ${formatCount(changeCount, 'change')} will sync later.`
+      : "You're offline.";
+  useAnnouncement(message);
+
+  return (
+    <View role="status" style={styles.banner}>
+      <Icon icon={CloudOff} color={colors.textInverse} />
+      <Text variant="secondary" color={colors.textInverse} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    backgroundColor: colors.surfaceInverse,
+    borderRadius: radii.banner,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1, fontFamily: fonts.medium },
+}));

@@ -1,0 +1,2 @@
+export * from './useScrollProps';
+export * from './Screen';

@@ -1,0 +1,3 @@
+export * from './TextField';
+export * from './FormTextField';
+export * from './fieldPresets';
