@@ -1,0 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { StateCode } from '../domain/states';
+import type { TripFields } from '../domain/trip';
+
+export type TabParams = {
+  Dashboard: { year?: number } | undefined;
+  /** A `year` of null lists all years. */
+  Trips: { view?: 'list' | 'calendar'; year?: number | null; state?: StateCode } | undefined;
+  Share: undefined;
+  Clients: undefined;
+  Invite: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  // Signed out
+  Welcome: undefined;
+  SignIn: { email?: string } | undefined;
+  CreateAccount: undefined;
+  ResetPassword: { email?: string } | undefined;
+
+  // Both roles
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  ConfirmEmail: undefined;
+
+  // Traveler
+  /** Edits the trip `tripId`, or adds one. `initialFields` prefills the form in both cases. */
+  TripEditor: { tripId?: string; initialFields?: Partial<TripFields> } | undefined;
+  StateDetail: { state: StateCode; year: number };
+  DetectedDays: undefined;
+  FailedChanges: undefined;
+  Thresholds: undefined;
+  InviteCode: { code?: string } | undefined;
+  Import: undefined;
+
+  // Professional
+  Client: { clientId: string; displayName: string; year: number };
+  ClientStateDetail: { clientId: string; state: StateCode; year: number };
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackParams>;
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;

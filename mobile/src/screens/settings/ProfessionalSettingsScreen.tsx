@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+
+export function ProfessionalSettingsScreen(): ReactElement {
+  return <Screen title="ProfessionalSettings">{null}</Screen>;
+}
