@@ -74,7 +74,6 @@ export function BottomSheet({
           </View>
           {searchField && <View style={styles.section}>{searchField}</View>}
           <ScrollView
-            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.section}>

@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <Logo size={LOGO_SIZE} />
           <Title text="Stayline" variant="figure" />
