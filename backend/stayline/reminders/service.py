@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, exists, literal, select
+from sqlalchemy import CompoundSelect, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -40,11 +40,8 @@ def get_week_start(local_date: date) -> date:
     return local_date - timedelta(days=local_date.weekday())
 
 
-def select_due_ids(local_date: date, time_zones: Sequence[str]) -> Select[UUID]:
-    is_week_claimed = exists().where(
-        ReminderClaim.user_id == User.id, ReminderClaim.week_start >= get_week_start(local_date)
-    )
-    return (
+def select_due_ids(local_date: date, time_zones: Sequence[str]) -> CompoundSelect[UUID]:
+    scheduled_ids = (
         select(User.id)
         .join(Settings)
         .where(
@@ -52,9 +49,14 @@ def select_due_ids(local_date: date, time_zones: Sequence[str]) -> Select[UUID]:
             Settings.reminders_on,
             Settings.reminder_weekday == local_date.isoweekday() % 7,
             Settings.time_zone.in_(time_zones),
-            ~is_week_claimed,
         )
     )
+    # EXISTS avoids reading the claims when nobody is scheduled.
+    claimed_ids = select(ReminderClaim.user_id).where(
+        ReminderClaim.week_start >= get_week_start(local_date), scheduled_ids.exists()
+    )
+    # An anti-join can be planned as a nested loop, which is quadratic as the job adds claims.
+    return scheduled_ids.except_(claimed_ids)
 
 
 async def claim_week(
