@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 export * from './accounts';
 export * from './api';
 export * from './app';
+export * from './dashboard';
 export * from './dates';
 export * from './device';
 export * from './files';

@@ -58,12 +58,26 @@ export function mergeRanges(ranges: readonly DateRange[]): DateRange[] {
   return mergedRanges;
 }
 
+/** Adds up the lengths of `ranges`, so a date in two of them counts twice. */
+export function sumDays(ranges: readonly DateRange[]): number {
+  return ranges.reduce((total, range) => total + countDays(range), 0);
+}
+
 /** Counts the dates inside `bounds` that at least one range contains. */
 export function countDistinctDays(ranges: readonly DateRange[], bounds: DateRange): number {
-  return mergeRanges(clipRanges(ranges, bounds)).reduce(
-    (total, range) => total + countDays(range),
-    0,
-  );
+  return sumDays(mergeRanges(clipRanges(ranges, bounds)));
+}
+
+/** Returns the runs of dates inside `bounds` that no range contains, oldest first. */
+export function findGaps(ranges: readonly DateRange[], bounds: DateRange): DateRange[] {
+  const gaps: DateRange[] = [];
+  let { startDate } = bounds;
+  for (const range of mergeRanges(clipRanges(ranges, bounds))) {
+    gaps.push({ startDate, endDate: addDays(range.startDate, -1) });
+    startDate = addDays(range.endDate, 1);
+  }
+  gaps.push({ startDate, endDate: bounds.endDate });
+  return gaps.filter(gap => gap.startDate <= gap.endDate);
 }
 
 export function listDates(range: DateRange): CalendarDate[] {
