@@ -77,9 +77,9 @@ async def count_days_by_state(
     session: AsyncSession, *, owner_ids: Sequence[UUID], year: int
 ) -> dict[UUID, list[StateDayCount]]:
     """Map each of owner_ids to its states with days in year: most days first, then by code."""
-    rows = await session.execute(build_day_count_query(owner_ids=owner_ids, year=year))
+    result = await session.execute(build_day_count_query(owner_ids=owner_ids, year=year))
     counts_by_owner: dict[UUID, list[StateDayCount]] = {owner_id: [] for owner_id in owner_ids}
-    for owner_id, state, day_count, trip_count, threshold_days, warn_margin_days in rows:
+    for owner_id, state, day_count, trip_count, threshold_days, warn_margin_days in result.all():
         status = get_residency_status(
             day_count=day_count, threshold_days=threshold_days, warn_margin_days=warn_margin_days
         )

@@ -29,7 +29,7 @@ async def get_owner_id(session: AsyncSession, *, caller: User, client_id: UUID |
 async def list_trip_records(
     session: AsyncSession, *, owner_id: UUID, year: int
 ) -> list[TripRecord]:
-    rows = await session.execute(
+    result = await session.execute(
         select(
             Trip.start_date,
             Trip.end_date,
@@ -59,7 +59,7 @@ async def list_trip_records(
             created_at=row.created_at,
             updated_at=row.updated_at,
         )
-        for number, row in enumerate(rows, start=1)
+        for number, row in enumerate(result.all(), start=1)
     ]
 
 
