@@ -29,11 +29,12 @@ export function CalendarDatePicker({
   minimumDate,
   maximumDate,
   accentColor,
+  onSelect,
   renderSheet,
 }: DatePickerProps): ReactElement {
   const clampDate = (date: CalendarDate): CalendarDate =>
     getLaterDate(minimumDate, getEarlierDate(date, maximumDate));
-  const [highlightedDate, setHighlightedDate] = useState(clampDate(value));
+  const highlightedDate = clampDate(value);
   const [visibleDate, setVisibleDate] = useState(highlightedDate);
 
   const today = getToday();
@@ -100,7 +101,7 @@ export function CalendarDatePicker({
               gridColumn: getWeekday(date) + 1,
               backgroundColor: date === highlightedDate ? accentColor : undefined,
             }}
-            onClick={() => setHighlightedDate(date)}>
+            onClick={() => onSelect(date)}>
             {getDayOfMonth(date)}
           </button>
         ))}

@@ -45,6 +45,4 @@ export async function pickDate(page: Page, date: CalendarDate) {
   await calendar.getByRole('combobox', { name: 'Year' }).selectOption(String(getYear(date)));
   await calendar.getByRole('combobox', { name: 'Month' }).selectOption(String(getMonth(date)));
   await calendar.getByRole('button', { name: formatCalendarLabel(date) }).click();
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
-  await calendar.waitFor({ state: 'detached' });
 }

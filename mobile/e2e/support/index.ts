@@ -10,3 +10,4 @@ export * from './fixtures';
 export * from './mail';
 export * from './records';
 export * from './sharing';
+export * from './trips';

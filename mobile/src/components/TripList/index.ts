@@ -1,0 +1,3 @@
+export * from './TripDetails';
+export * from './TripList';
+export * from './TripRow';
