@@ -32,6 +32,7 @@ function buildBundle(platform: string, bundlePath: string): void {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${bundlePath}.assets`,
   ]);
 }
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { splitIntoChunks } from '../../domain/collections';
 import type { KeyValueStorage, StorageEntry } from '../services';
 
 // The run time of multiGet is quadratic in its key count: it deduplicates keys with indexOf.
@@ -10,9 +11,8 @@ export function createKeyValueStorage(): KeyValueStorage {
 
     async getItems(keys) {
       const entries: StorageEntry[] = [];
-      for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
-        const batch = await AsyncStorage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE));
-        for (const [key, value] of batch) {
+      for (const batchKeys of splitIntoChunks(keys, READ_BATCH_SIZE)) {
+        for (const [key, value] of await AsyncStorage.multiGet(batchKeys)) {
           if (typeof value === 'string') {
             entries.push([key, value]);
           }
