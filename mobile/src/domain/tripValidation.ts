@@ -7,7 +7,7 @@ import type { TripFields } from './trip';
 
 export const MAX_NOTES_LENGTH = 500;
 const MAX_CITY_LENGTH = 100;
-const MAX_TRIP_DAYS = 366;
+export const MAX_TRIP_DAYS = 366;
 const MAX_INCOME_CENTS = 10_000_000_000;
 const EARLIEST_TRIP_DATE = '1970-01-01';
 // NUL and lone surrogates, which the server's database cannot store.
