@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { Schemas } from '../../api/types';
-import { Screen } from '../../components/Screen';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormScreen } from '../../components/FormScreen';
 import {
   EMAIL_FIELD,
   FormTextField,
@@ -30,18 +29,17 @@ export function CreateAccountScreen({
   );
 
   return (
-    <Screen
+    <FormScreen
       title="Create account"
       onBack={navigation.goBack}
-      footer={
-        <>
-          <SubmitButton label="Create account" formState={form.formState} onPress={submitForm} />
-          <SwitchFormLink
-            question="Already have one?"
-            label="Sign in"
-            onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
-          />
-        </>
+      formState={form.formState}
+      submitAction={{ label: 'Create account', onPress: submitForm }}
+      secondaryAction={
+        <SwitchFormLink
+          question="Already have one?"
+          label="Sign in"
+          onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
+        />
       }>
       <RoleChoice value={roleField.value} onChange={roleField.onChange} />
       <FormTextField
@@ -68,6 +66,6 @@ export function CreateAccountScreen({
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-    </Screen>
+    </FormScreen>
   );
 }

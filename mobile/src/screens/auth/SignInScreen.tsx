@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormScreen } from '../../components/FormScreen';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, FormTextField } from '../../components/TextField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -16,18 +15,17 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
   const submitForm = useFormSubmit(form, auth.signIn);
 
   return (
-    <Screen
+    <FormScreen
       title="Sign in"
       onBack={navigation.goBack}
-      footer={
-        <>
-          <SubmitButton label="Sign in" formState={form.formState} onPress={submitForm} />
-          <SwitchFormLink
-            question="New to Stayline?"
-            label="Create account"
-            onPress={() => navigation.replace('CreateAccount')}
-          />
-        </>
+      formState={form.formState}
+      submitAction={{ label: 'Sign in', onPress: submitForm }}
+      secondaryAction={
+        <SwitchFormLink
+          question="New to Stayline?"
+          label="Create account"
+          onPress={() => navigation.replace('CreateAccount')}
+        />
       }>
       <FormTextField
         {...EMAIL_FIELD}
@@ -51,7 +49,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         style={styles.resetLink}
         onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 
