@@ -23,6 +23,7 @@ export type StackParams = {
   SignIn: { email?: string } | undefined;
   CreateAccount: undefined;
   ResetPassword: { email?: string } | undefined;
+  NewPassword: { email: string };
 
   // Both roles
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -1,0 +1,2 @@
+export * from './CodeSentCard';
+export * from './ResendCodeButton';
