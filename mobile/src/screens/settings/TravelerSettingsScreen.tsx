@@ -1,6 +1,31 @@
 import type { ReactElement } from 'react';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { describeSyncState } from '../../domain/syncSummary';
+import { useSyncState } from '../../hooks/useSyncState';
+import { useTraveler } from '../../hooks/useTraveler';
+import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
+import type { TabScreenProps } from '../routes';
+import { AccountSection } from './AccountSection';
+import { ProfileCard } from './ProfileCard';
+import { ReminderSettingsRow } from './ReminderSettingsRow';
+import { WarningsSection } from './WarningsSection';
 
-export function TravelerSettingsScreen(): ReactElement {
-  return <Screen title="TravelerSettings">{null}</Screen>;
+export function TravelerSettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+  const { syncWorker } = useTraveler();
+  const syncState = useSyncState();
+  return (
+    <Screen title="Settings" subtitle={describeSyncState(syncState)} onRefresh={syncWorker.syncNow}>
+      <ProfileCard />
+      <ConfirmEmailBanner message="Then your reminders can include day counts." />
+      <Section label="Tracking">
+        <List>
+          <ReminderSettingsRow />
+        </List>
+      </Section>
+      <WarningsSection />
+      <AccountSection onExport={() => navigation.navigate('Share')} />
+    </Screen>
+  );
 }

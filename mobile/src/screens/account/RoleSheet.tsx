@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ROLE_LABELS } from '../../domain/roles';
+import { formatCount } from '../../domain/text';
+import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { useShowToast } from '../../hooks/useToast';
+import { useUnsyncedChangeCount } from '../../hooks/useTraveler';
+import type { StackNavigation } from '../routes';
+import { ReconnectBanner } from './ReconnectBanner';
+import { UnsyncedChangesBanner } from './UnsyncedChangesBanner';
+
+const CHANGES_BY_CURRENT_ROLE = {
+  traveler: {
+    newRole: 'professional',
+    effect:
+      "You'll follow clients instead of your own days. Location tracking and weekly reminders stop. Your trips are kept, and return if you switch back.",
+    linkedUserNoun: 'tax professional',
+    linksTab: 'Share',
+  },
+  professional: {
+    newRole: 'traveler',
+    effect:
+      "You'll track your own days instead of following clients. Your pending invites are revoked. Any trips you logged before return. Tracking and reminders stay off until you turn them on.",
+    linkedUserNoun: 'client',
+    linksTab: 'Clients',
+  },
+} as const;
+
+export function RoleSheet({ onClose }: { onClose(): void }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { auth } = useRuntime();
+  const { api, user } = useSession();
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+  const hasUnsyncedChanges = useUnsyncedChangeCount() > 0;
+  // The server also refuses an account that has links, so a failed query blocks nothing.
+  const { data: linkCount = 0, isFetching } = useQuery({
+    queryKey: ['activeLinkCount'],
+    queryFn: api.links.listLinks,
+    select: ({ links }) => links.filter(link => link.status === 'active').length,
+    gcTime: 0,
+  });
+  const { newRole, effect, linkedUserNoun, linksTab } = CHANGES_BY_CURRENT_ROLE[user.role];
+  const newRoleName = ROLE_LABELS[newRole].toLowerCase();
+
+  async function changeRole(): Promise<void> {
+    await auth.saveUser(await api.account.updateAccount({ role: newRole }));
+    showToast({ message: `You now use Stayline as a ${newRoleName}` });
+  }
+
+  function openLinks(): void {
+    onClose();
+    navigation.popTo('Tabs', { screen: linksTab });
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Switch to ${newRoleName}?`}
+      message={effect}
+      confirmLabel="Switch role"
+      isConfirmDisabled={!isOnline || isFetching || linkCount > 0 || hasUnsyncedChanges}
+      onConfirm={changeRole}
+      onClose={onClose}>
+      {linkCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={LockKeyhole}
+          title={`Linked to ${formatCount(linkCount, linkedUserNoun)}`}
+          message="Remove every link before you switch."
+          action={{ label: `Open ${linksTab}`, onPress: openLinks }}
+        />
+      )}
+      {hasUnsyncedChanges ? (
+        <UnsyncedChangesBanner onNavigate={onClose} />
+      ) : (
+        <ReconnectBanner purpose="change your role" />
+      )}
+    </ConfirmSheet>
+  );
+}
