@@ -1,3 +1,4 @@
+import { addDays, type CalendarDate, getLaterDate } from './calendarDate';
 import { groupItems } from './collections';
 import { countDistinctDays, type DateRange, getYearRange, hasOverlap } from './dateRange';
 import type { StateCode } from './states';
@@ -9,12 +10,33 @@ export function filterByYear<Item extends DateRange>(items: readonly Item[], yea
   return items.filter(item => hasOverlap(item, yearRange));
 }
 
+/** Omits the stays that have no date in `year`. */
+export function groupStaysByState<Item extends Stay>(
+  stays: readonly Item[],
+  year: number,
+): Map<StateCode, Item[]> {
+  return groupItems(filterByYear(stays, year), stay => stay.state);
+}
+
 /** A date counts once for each state that has a trip on it. A state with no days has no entry. */
 export function countDaysByState(trips: readonly Stay[], year: number): Map<StateCode, number> {
   const yearRange = getYearRange(year);
   const dayCounts = new Map<StateCode, number>();
-  for (const [state, stateTrips] of groupItems(filterByYear(trips, year), trip => trip.state)) {
+  for (const [state, stateTrips] of groupStaysByState(trips, year)) {
     dayCounts.set(state, countDistinctDays(stateTrips, yearRange));
   }
   return dayCounts;
+}
+
+/** Counts the dates of `year` after `today` that at least one range contains. */
+export function countPlannedDays(
+  ranges: readonly DateRange[],
+  year: number,
+  today: CalendarDate,
+): number {
+  const { startDate, endDate } = getYearRange(year);
+  return countDistinctDays(ranges, {
+    startDate: getLaterDate(startDate, addDays(today, 1)),
+    endDate,
+  });
 }

@@ -1,5 +1,6 @@
-import { addDays, type CalendarDate, getLaterDate } from './calendarDate';
-import { countDaysByState } from './dayCounts';
+import type { CalendarDate } from './calendarDate';
+import { countDistinctDays, getYearRange } from './dateRange';
+import { countPlannedDays, groupStaysByState } from './dayCounts';
 import { getResidencyStatus, type ResidencyStatus } from './residencyStatus';
 import { getThresholdDays } from './settings';
 import type { StateCode } from './states';
@@ -21,36 +22,35 @@ interface SummaryInput extends Pick<TravelLog, 'thresholds' | 'warnMarginDays' |
   trips: readonly Stay[];
 }
 
-function listPlannedStays(trips: readonly Stay[], today: CalendarDate): Stay[] {
-  const tomorrow = addDays(today, 1);
-  return trips
-    .filter(trip => trip.endDate > today)
-    .map(({ state, startDate, endDate }) => ({
-      state,
-      startDate: getLaterDate(startDate, tomorrow),
-      endDate,
-    }));
+/** Also summarizes a state that has no day in `year`. */
+export function summarizeState(
+  { trips, thresholds, warnMarginDays, homeState }: SummaryInput,
+  state: StateCode,
+  year: number,
+  today: CalendarDate,
+): StateSummary {
+  const stateTrips = trips.filter(trip => trip.state === state);
+  const dayCount = countDistinctDays(stateTrips, getYearRange(year));
+  const thresholdDays = getThresholdDays(thresholds, state);
+  return {
+    state,
+    dayCount,
+    plannedDayCount: countPlannedDays(stateTrips, year, today),
+    thresholdDays,
+    status: getResidencyStatus(dayCount, thresholdDays, warnMarginDays),
+    isHomeState: state === homeState,
+  };
 }
 
 /** Returns each state with a day in `year`, ordered by most days and then by state code. */
 export function summarizeStates(
-  { trips, thresholds, warnMarginDays, homeState }: SummaryInput,
+  input: SummaryInput,
   year: number,
   today: CalendarDate,
 ): StateSummary[] {
-  const plannedDayCounts = countDaysByState(listPlannedStays(trips, today), year);
-  const summaries = Array.from(countDaysByState(trips, year), ([state, dayCount]) => {
-    const thresholdDays = getThresholdDays(thresholds, state);
-    return {
-      state,
-      dayCount,
-      plannedDayCount: plannedDayCounts.get(state) ?? 0,
-      thresholdDays,
-      status: getResidencyStatus(dayCount, thresholdDays, warnMarginDays),
-      isHomeState: state === homeState,
-    };
-  });
-  return summaries.sort(
+  return Array.from(groupStaysByState(input.trips, year), ([state, trips]) =>
+    summarizeState({ ...input, trips }, state, year, today),
+  ).sort(
     (first, second) => second.dayCount - first.dayCount || (first.state < second.state ? -1 : 1),
   );
 }

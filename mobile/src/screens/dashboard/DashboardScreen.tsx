@@ -1,6 +1,69 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { AddTripButton } from '../../components/AddTripButton';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { YearOverview } from '../../components/YearOverview';
+import { YearPicker } from '../../components/YearPicker';
+import { getYear } from '../../domain/calendarDate';
+import { formatWeekdayDate } from '../../domain/dateFormat';
+import { listYears } from '../../domain/dateRange';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
+import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler';
+import type { TabScreenProps } from '../routes';
+import { EmptyDashboard } from './EmptyDashboard';
+import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
-export function DashboardScreen(): ReactElement {
-  return <Screen title="Dashboard">{null}</Screen>;
+export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard'>): ReactElement {
+  const { syncWorker } = useTraveler();
+  const records = useRecords();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const { failedAttemptCount } = useSyncStatus();
+
+  const currentYear = getYear(today);
+  const year = route.params?.year ?? currentYear;
+  const years = useMemo(
+    () => listYears(records.trips, [year, currentYear, currentYear - 1]),
+    [records.trips, year, currentYear],
+  );
+  const isLoading = !records.hasCompletedFirstSync && isOnline && failedAttemptCount === 0;
+  const openTripEditor = (): void => navigation.navigate('TripEditor');
+
+  return (
+    <Screen
+      title="Dashboard"
+      subtitle={formatWeekdayDate(today)}
+      onRefresh={syncWorker.syncNow}
+      actions={
+        <>
+          <YearPicker
+            years={years}
+            year={year}
+            onChange={selectedYear => navigation.setParams({ year: selectedYear })}
+          />
+          <AddTripButton onPress={openTripEditor} />
+        </>
+      }>
+      {isLoading ? (
+        <Skeleton accessibilityLabel="Loading your trips" hasSummaryCard />
+      ) : (
+        <YearOverview
+          travelLog={records}
+          year={year}
+          today={today}
+          banner={<IncompleteCountsBanner />}
+          emptyState={
+            <EmptyDashboard
+              year={year}
+              onAddTrip={openTripEditor}
+              onImport={() => navigation.navigate('Import')}
+            />
+          }
+          onPressState={state => navigation.navigate('StateDetail', { state, year })}
+          onPressUnloggedDays={() => navigation.navigate('Trips', { view: 'calendar', year })}
+        />
+      )}
+    </Screen>
+  );
 }

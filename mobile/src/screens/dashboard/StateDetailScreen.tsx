@@ -1,6 +1,51 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { AddTripButton } from '../../components/AddTripButton';
 import { Screen } from '../../components/Screen';
+import { StateDetail } from '../../components/StateDetail';
+import { listStateTrips } from '../../domain/stateBreakdown';
+import { STATE_NAMES } from '../../domain/states';
+import { formatCount } from '../../domain/text';
+import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../hooks/useTraveler';
+import type { StackScreenProps, TabParams } from '../routes';
+import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
-export function StateDetailScreen(): ReactElement {
-  return <Screen title="StateDetail">{null}</Screen>;
+export function StateDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StateDetail'>): ReactElement {
+  const { state, year } = route.params;
+  const records = useRecords();
+  const today = useToday();
+  const tripCount = useMemo(
+    () => listStateTrips(records.trips, state, year).length,
+    [records.trips, state, year],
+  );
+
+  function openTrips(params: TabParams['Trips']): void {
+    navigation.popTo('Tabs', { screen: 'Trips', params });
+  }
+
+  return (
+    <Screen
+      title={STATE_NAMES[state]}
+      subtitle={`${year} · ${formatCount(tripCount, 'trip')}`}
+      onBack={navigation.goBack}
+      actions={
+        <AddTripButton
+          onPress={() => navigation.navigate('TripEditor', { initialFields: { state } })}
+        />
+      }>
+      <IncompleteCountsBanner />
+      <StateDetail
+        travelLog={records}
+        state={state}
+        year={year}
+        today={today}
+        onPressTrips={() => openTrips({ view: 'list', year, state })}
+        onPressUnloggedDays={() => openTrips({ view: 'calendar', year })}
+        onPressDetectedDays={() => navigation.navigate('DetectedDays')}
+      />
+    </Screen>
+  );
 }
