@@ -1,4 +1,6 @@
 import { nanoid } from 'nanoid';
+import { addDays } from '../src/domain/calendarDate';
+import type { StateCode } from '../src/domain/states';
 import type { TravelLog } from '../src/domain/travelLog';
 import type { Trip, TripFields } from '../src/domain/trip';
 
@@ -18,6 +20,10 @@ export function buildTripFields(overrides: Partial<TripFields> = {}): TripFields
 
 export function buildTrip(overrides: Partial<Trip> = {}): Trip {
   return { id: nanoid(), ...buildTripFields(), ...overrides };
+}
+
+export function buildTripOfLength(state: StateCode, dayCount: number, startDate = '2026-01-01') {
+  return buildTrip({ state, startDate, endDate: addDays(startDate, dayCount - 1) });
 }
 
 export function buildTravelLog(overrides: Partial<TravelLog> = {}): TravelLog {

@@ -1,11 +1,6 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { buildTravelLog } from '../../test/builders';
+import { readContractFile } from '../../test/contract';
 import { buildTripsCsv, getTripsCsvFileName } from './tripExport';
-
-function readContractFile(fileName: string) {
-  return readFileSync(path.join(__dirname, '../../../contract', fileName), 'utf8');
-}
 
 test('writes the same text as the server, byte order mark included', () => {
   const { year, ...logFields } = JSON.parse(readContractFile('csv_export_case.json'));
