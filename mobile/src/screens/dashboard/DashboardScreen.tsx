@@ -7,6 +7,7 @@ import { YearPicker } from '../../components/YearPicker';
 import { getYear } from '../../domain/calendarDate';
 import { formatWeekdayDate } from '../../domain/dateFormat';
 import { listYears } from '../../domain/dateRange';
+import { useDetectedStays } from '../../hooks/useDetectedStays';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler';
@@ -17,6 +18,7 @@ import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard'>): ReactElement {
   const { syncWorker } = useTraveler();
   const records = useRecords();
+  const detectedStays = useDetectedStays();
   const today = useToday();
   const isOnline = useIsOnline();
   const { failedAttemptCount } = useSyncStatus();
@@ -24,8 +26,8 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
   const currentYear = getYear(today);
   const year = route.params?.year ?? currentYear;
   const years = useMemo(
-    () => listYears(records.trips, [year, currentYear, currentYear - 1]),
-    [records.trips, year, currentYear],
+    () => listYears([...records.trips, ...detectedStays], [year, currentYear, currentYear - 1]),
+    [records.trips, detectedStays, year, currentYear],
   );
   const isLoading = !records.hasCompletedFirstSync && isOnline && failedAttemptCount === 0;
   const openTripEditor = (): void => navigation.navigate('TripEditor');
@@ -52,6 +54,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
           travelLog={records}
           year={year}
           today={today}
+          detectedStays={detectedStays}
           banner={<IncompleteCountsBanner />}
           emptyState={
             <EmptyDashboard

@@ -1,13 +1,15 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { AddTripButton } from '../../components/AddTripButton';
 import { Screen } from '../../components/Screen';
 import { StateDetail } from '../../components/StateDetail';
 import { listStateTrips } from '../../domain/stateBreakdown';
 import { STATE_NAMES } from '../../domain/states';
 import { formatCount } from '../../domain/text';
+import { useDetectedStays } from '../../hooks/useDetectedStays';
 import { useToday } from '../../hooks/useToday';
 import { useRecords } from '../../hooks/useTraveler';
 import type { StackScreenProps, TabParams } from '../routes';
+import { ThresholdSheet } from '../settings/ThresholdSheet';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
 export function StateDetailScreen({
@@ -16,7 +18,9 @@ export function StateDetailScreen({
 }: StackScreenProps<'StateDetail'>): ReactElement {
   const { state, year } = route.params;
   const records = useRecords();
+  const detectedStays = useDetectedStays();
   const today = useToday();
+  const [isThresholdSheetOpen, setIsThresholdSheetOpen] = useState(false);
   const tripCount = useMemo(
     () => listStateTrips(records.trips, state, year).length,
     [records.trips, state, year],
@@ -42,10 +46,15 @@ export function StateDetailScreen({
         state={state}
         year={year}
         today={today}
+        detectedStays={detectedStays}
+        onPressThreshold={() => setIsThresholdSheetOpen(true)}
         onPressTrips={() => openTrips({ view: 'list', year, state })}
         onPressUnloggedDays={() => openTrips({ view: 'calendar', year })}
         onPressDetectedDays={() => navigation.navigate('DetectedDays')}
       />
+      {isThresholdSheetOpen && (
+        <ThresholdSheet state={state} onClose={() => setIsThresholdSheetOpen(false)} />
+      )}
     </Screen>
   );
 }
