@@ -1,25 +1,17 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { SETTINGS_LINK } from '../domain/appLinks';
-import { getLocalDate } from '../domain/clock';
-import { formatWeekdayDate } from '../domain/dateFormat';
 import type { LocationPermission, PlatformServices, Position } from '../platform/services';
 import type { JsonStorage } from '../stores/jsonStorage';
 import { createTaskQueue, ignoreError } from '../stores/taskQueue';
 import type { RecordActions } from '../sync/recordActions';
-import { findStateCode } from './geocoder';
-import {
-  type HeldPosition,
-  INITIAL_TRACKING_STATE,
-  type StoredTrackingState,
-  type TrackingState,
-} from './trackingState';
+import { loadPositionRecorder } from './positionRecorder';
+import { describeTimeout, getTimeoutStartMs } from './trackingStatus';
+import { loadTrackingStore, type TrackingState } from './trackingStore';
 
-const STORAGE_KEY = 'tracking';
 const TIMEOUT_NOTIFICATION_ID = 'tracking-timeout';
 const CHECK_INTERVAL_MS = 4 * 60 * 60_000;
-// Faster than any train. Flying over a state is not a day in it.
-const MAX_GROUND_SPEED_METERS_PER_SECOND = 130;
 
+/** Decides when the phone takes a position, and reports when none arrives. */
 export interface Tracker {
   store: StoreApi<TrackingState>;
   /** Asks for the permission. Tracking stays off when it is denied. */
@@ -44,94 +36,73 @@ export async function loadTracker({
   storage,
   actions,
 }: TrackerOptions): Promise<Tracker> {
-  const storedState = await storage.readItem<StoredTrackingState>(STORAGE_KEY);
-  const store = createStore<TrackingState>(() => ({ ...INITIAL_TRACKING_STATE, ...storedState }));
+  const store = await loadTrackingStore(storage);
+  const recorder = await loadPositionRecorder(storage, store, actions.addLocationDay);
   const runExclusive = createTaskQueue();
   let checkTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   const isTracking = (): boolean => !isStopped && store.getState().enabledAtMs !== null;
 
-  async function saveState(changes: Partial<StoredTrackingState>): Promise<void> {
-    const { enabledAtMs, lastCheck, heldPositions } = { ...store.getState(), ...changes };
-    await storage.writeItems([[STORAGE_KEY, { enabledAtMs, lastCheck, heldPositions }]]);
-    store.setState(changes);
+  /** Tracking can stop while `task` waits in the queue. */
+  function runIfTracking(task: () => Promise<void>): Promise<void> {
+    return runExclusive(async () => (isTracking() ? task() : undefined));
   }
 
-  async function savePositions(newPositions: HeldPosition[]): Promise<void> {
-    const heldPositions: HeldPosition[] = [];
-    let { lastCheck } = store.getState();
-    for (const position of [...store.getState().heldPositions, ...newPositions]) {
-      try {
-        const state = findStateCode(position.latitude, position.longitude);
-        if (state) {
-          await actions.addLocationDay({ date: position.date, state });
-        }
-        lastCheck = { timestampMs: position.timestampMs, state };
-      } catch {
-        heldPositions.push(position);
-      }
+  /** The system delivers a scheduled notification also after it has ended the app's process. */
+  async function updateTimeout(): Promise<void> {
+    const deadlineMs = getTimeoutStartMs(store.getState()) + location.positionTimeoutMs;
+    const hasTimedOut = deadlineMs <= Date.now();
+    store.setState({ hasTimedOut });
+    if (!hasTimedOut) {
+      const notification = {
+        id: TIMEOUT_NOTIFICATION_ID,
+        title: describeTimeout(store.getState()),
+        body: 'Open Stayline to restart tracking, so that no day is missed.',
+        link: SETTINGS_LINK,
+      };
+      await notifications.scheduleNotification(notification, deadlineMs).catch(ignoreError);
     }
-    await saveState({ heldPositions, lastCheck });
   }
 
-  function postponeTimeoutNotification(timestampMs: number): Promise<void> {
-    const notification = {
-      id: TIMEOUT_NOTIFICATION_ID,
-      title: `No location since ${formatWeekdayDate(getLocalDate(timestampMs))}`,
-      body: 'Open Stayline to restart tracking, so that no day is missed.',
-      link: SETTINGS_LINK,
-    };
-    return notifications.scheduleNotification(
-      notification,
-      Date.now() + location.positionTimeoutMs,
-    );
-  }
-
-  function recordPosition({ speedMetersPerSecond, ...position }: Position): Promise<void> {
-    return runExclusive(async () => {
-      if (isTracking() && (speedMetersPerSecond ?? 0) <= MAX_GROUND_SPEED_METERS_PER_SECOND) {
-        await savePositions([{ ...position, date: getLocalDate(position.timestampMs) }]);
-        await postponeTimeoutNotification(position.timestampMs);
-      }
+  function handlePosition(position: Position): Promise<void> {
+    return runIfTracking(async () => {
+      await recorder.recordPosition(position);
+      await updateTimeout();
     });
   }
 
-  async function restartWatch(): Promise<boolean> {
-    if (!isTracking()) {
-      return false;
-    }
+  async function restartWatch(): Promise<void> {
     clearTimeout(checkTimer);
-    checkTimer = setTimeout(() => checkPosition().catch(ignoreError), CHECK_INTERVAL_MS);
+    checkTimer = setTimeout(checkPosition, CHECK_INTERVAL_MS);
     const permission = await location.getPermission();
     store.setState({ permission });
-    if (permission === 'denied') {
-      await location.stopWatching();
-      return false;
-    }
-    await location.startWatching(position => recordPosition(position).catch(ignoreError));
-    return true;
+    await (permission === 'denied'
+      ? location.stopWatching()
+      : location.startWatching(handlePosition));
   }
 
   async function stopWatch(): Promise<void> {
     clearTimeout(checkTimer);
-    await location.stopWatching();
-    await notifications.cancelNotification(TIMEOUT_NOTIFICATION_ID);
+    await Promise.all([
+      location.stopWatching(),
+      notifications.cancelNotification(TIMEOUT_NOTIFICATION_ID),
+    ]);
   }
 
+  /** Never rejects: the next check repeats a failed step, and the timeout reports a lasting one. */
   async function checkPosition(): Promise<void> {
-    if (store.getState().heldPositions.length > 0) {
-      await runExclusive(() => savePositions([])).catch(ignoreError);
+    await runExclusive(recorder.retryHeldPositions);
+    await runIfTracking(restartWatch).catch(ignoreError);
+    if (isTracking() && store.getState().permission !== 'denied') {
+      await location.getCurrentPosition().then(handlePosition).catch(ignoreError);
     }
-    const isWatching = await runExclusive(restartWatch);
-    if (isWatching) {
-      await recordPosition(await location.getCurrentPosition());
-    }
+    await runIfTracking(updateTimeout);
   }
 
   function disableTrackingOnDevice(): Promise<void> {
     return runExclusive(async () => {
-      await saveState({ enabledAtMs: null });
+      await store.saveState({ enabledAtMs: null, lastCheck: null });
       await stopWatch();
     });
   }
@@ -141,11 +112,13 @@ export async function loadTracker({
     checkPosition,
     async enableTracking() {
       const permission = await location.requestPermission();
-      store.setState({ permission });
+      store.setState({ permission, hasTimedOut: false });
       if (permission !== 'denied') {
-        await runExclusive(() => saveState({ enabledAtMs: Date.now(), lastCheck: null }));
-        checkPosition().catch(ignoreError);
         await actions.updateSettings({ trackingOn: true });
+        await runExclusive(() => store.saveState({ enabledAtMs: Date.now() }));
+        // The first check can outlast the process, so the timeout is scheduled before it.
+        await runIfTracking(updateTimeout);
+        checkPosition();
       }
       return permission;
     },
