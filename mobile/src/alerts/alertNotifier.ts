@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getToday } from '../domain/clock';
 import {
   findDetectedDayAlerts,
   findStatusAlerts,
@@ -8,7 +9,7 @@ import {
 import type { LocalNotification, Notifications } from '../platform/services';
 import type { JsonStorage } from '../stores/jsonStorage';
 import type { RecordStore } from '../stores/recordStore';
-import { coalesceCalls } from '../stores/taskQueue';
+import { coalesceCalls, createTaskQueue } from '../stores/taskQueue';
 import type { RecordActions } from '../sync/recordActions';
 import { buildReviewNotification, buildStatusNotification } from './alertNotifications';
 
@@ -23,6 +24,8 @@ export interface AlertNotifier {
   store: StoreApi<AlertState>;
   /** Shows the alerts that are due. Without permission they stay due. */
   checkAlerts(): Promise<void>;
+  /** Defers checks while `task` runs, so that its writes cause one notification. */
+  batchAlerts(task: () => Promise<void>): Promise<void>;
   /** Shows the system's permission prompt, unless this device has shown it before. */
   requestPermissionOnce(): Promise<void>;
 }
@@ -41,6 +44,7 @@ export function createAlertNotifier({
   actions,
 }: AlertNotifierOptions): AlertNotifier {
   const store = createStore<AlertState>(() => ({ permission: 'undetermined' }));
+  const runExclusive = createTaskQueue();
 
   async function readPermission(): Promise<AlertState['permission']> {
     if (await notifications.hasPermission()) {
@@ -60,16 +64,18 @@ export function createAlertNotifier({
     }
   }
 
-  const checkAlerts = coalesceCalls(async () => {
+  async function showDueAlerts(): Promise<void> {
     const permission = await readPermission();
     store.setState({ permission });
     const records = recordStore.getState().local;
     // Before the first sync, the thresholds and the alerts of other devices are unknown.
     if (permission === 'granted' && records.hasCompletedFirstSync) {
-      await showAlerts(findStatusAlerts(records), buildStatusNotification);
-      await showAlerts(findDetectedDayAlerts(records), buildReviewNotification);
+      await showAlerts(findStatusAlerts(records, getToday()), buildStatusNotification);
+      await showAlerts(findDetectedDayAlerts(records, getToday()), buildReviewNotification);
     }
-  });
+  }
+
+  const checkAlerts = coalesceCalls(() => runExclusive(showDueAlerts));
 
   const requestPermissionOnce = coalesceCalls(async () => {
     if ((await readPermission()) === 'undetermined') {
@@ -79,5 +85,5 @@ export function createAlertNotifier({
     }
   });
 
-  return { store, checkAlerts, requestPermissionOnce };
+  return { store, checkAlerts, batchAlerts: runExclusive, requestPermissionOnce };
 }

@@ -1,38 +1,41 @@
+import { type CalendarDate, getYear } from './calendarDate';
+import { groupItems } from './collections';
 import { listYears } from './dateRange';
-import { countDaysByState } from './dayCounts';
+import { findDetectedStays } from './detectedStays';
 import type { LocationDay } from './locationDay';
-import { getResidencyStatus, isHigherStatus, type ResidencyStatus } from './residencyStatus';
-import { getThresholdDays, type Settings, type Thresholds } from './settings';
-import type { StateCode } from './states';
+import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
+import type { Settings } from './settings';
+import { type StateSummary, summarizeStates } from './stateSummary';
+import type { TravelLog } from './travelLog';
 import type { Stay } from './trip';
 
-export interface StatusAlert {
+export interface StatusAlert extends StateSummary {
   /** The key in `lastAlertByState` that records this alert. */
   key: string;
   year: number;
-  state: StateCode;
-  status: ResidencyStatus;
-  dayCount: number;
-  thresholdDays: number;
-  isHomeState: boolean;
 }
 
-export interface AlertInput {
-  trips: readonly Stay[];
+interface AlertInput extends TravelLog {
   locationDays: readonly LocationDay[];
-  thresholds: Thresholds;
-  settings: Settings;
+  settings: Pick<Settings, 'lastAlertByState'>;
 }
 
-function listStatuses(stays: readonly Stay[], { thresholds, settings }: AlertInput): StatusAlert[] {
-  return listYears(stays).flatMap(year =>
-    Array.from(countDaysByState(stays, year), ([state, dayCount]) => {
-      const thresholdDays = getThresholdDays(thresholds, state);
-      const status = getResidencyStatus(dayCount, thresholdDays, settings.warnMarginDays);
-      const isHomeState = state === settings.homeState;
-      return { key: `${year}:${state}`, year, state, status, dayCount, thresholdDays, isHomeState };
-    }),
-  );
+/** Ordered by newest year, and then by most days. */
+function listStatuses(
+  travelLog: TravelLog,
+  stays: readonly Stay[],
+  today: CalendarDate,
+): StatusAlert[] {
+  // This runs after every change. A stay spans at most two years, so each year reads only two groups.
+  const staysByStartYear = groupItems(stays, stay => getYear(stay.startDate));
+  return listYears(stays).flatMap(year => {
+    const trips = [year - 1, year].flatMap(startYear => staysByStartYear.get(startYear) ?? []);
+    return summarizeStates({ ...travelLog, trips }, year, today).map(summary => ({
+      ...summary,
+      year,
+      key: `${year}:${summary.state}`,
+    }));
+  });
 }
 
 function filterRisen(
@@ -49,23 +52,30 @@ export function indexStatuses(alerts: readonly StatusAlert[]): Record<string, Re
 }
 
 /** Returns each state and year whose status is higher than the last one notified. */
-export function findStatusAlerts(input: AlertInput): StatusAlert[] {
-  return filterRisen(listStatuses(input.trips, input), input.settings.lastAlertByState);
+export function findStatusAlerts(input: AlertInput, today: CalendarDate): StatusAlert[] {
+  return filterRisen(listStatuses(input, input.trips, today), input.settings.lastAlertByState);
+}
+
+/** Returns each state and year whose status would rise if `addedStays` were trips. */
+export function findStatusRises(
+  travelLog: TravelLog,
+  addedStays: readonly Stay[],
+  today: CalendarDate,
+): StatusAlert[] {
+  const addedStates = new Set(addedStays.map(({ state }) => state));
+  const trips = travelLog.trips.filter(({ state }) => addedStates.has(state));
+  return filterRisen(
+    listStatuses(travelLog, [...trips, ...addedStays], today),
+    indexStatuses(listStatuses(travelLog, trips, today)),
+  );
 }
 
 /**
- * Returns each state and year whose status would rise if its detected days were confirmed. These
- * have keys of their own, so the real alert still fires after the confirmation.
+ * Returns the rises that the detected days would cause and that were not yet notified. These have
+ * keys of their own, so the real alert still fires after the confirmation.
  */
-export function findDetectedDayAlerts(input: AlertInput): StatusAlert[] {
-  const detectedStays = input.locationDays
-    .filter(day => !day.confirmed)
-    .map(({ state, date }) => ({ state, startDate: date, endDate: date }));
-  const detectedStates = new Set(detectedStays.map(({ state }) => state));
-  const trips = input.trips.filter(({ state }) => detectedStates.has(state));
-  const alerts = filterRisen(
-    listStatuses([...trips, ...detectedStays], input),
-    indexStatuses(listStatuses(trips, input)),
-  ).map(alert => ({ ...alert, key: `${alert.key}:detected` }));
+export function findDetectedDayAlerts(input: AlertInput, today: CalendarDate): StatusAlert[] {
+  const rises = findStatusRises(input, findDetectedStays(input.locationDays, input.trips), today);
+  const alerts = rises.map(rise => ({ ...rise, key: `${rise.key}:detected` }));
   return filterRisen(alerts, input.settings.lastAlertByState);
 }
