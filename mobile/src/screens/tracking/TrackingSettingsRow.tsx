@@ -1,0 +1,50 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Toggle } from '../../components/Toggle';
+import { useToday } from '../../hooks/useToday';
+import { useTraveler } from '../../hooks/useTraveler';
+import { spacing } from '../../theme';
+import { describeTracking, findTrackingProblem } from '../../tracking/trackingStatus';
+import { TrackingProblemBanner } from './TrackingProblemBanner';
+import { TrackingSetupSheet } from './TrackingSetupSheet';
+import { useTrackingState } from './useTrackingState';
+
+const TITLE = 'Location tracking';
+
+/** One row of a List. */
+export function TrackingSettingsRow(): ReactElement {
+  const { tracker } = useTraveler();
+  const tracking = useTrackingState();
+  const today = useToday();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const problem = findTrackingProblem(tracking);
+
+  return (
+    <>
+      <ListRow
+        icon={LocateFixed}
+        title={TITLE}
+        description={describeTracking(tracking, today)}
+        trailing={
+          <Toggle
+            accessibilityLabel={TITLE}
+            isOn={tracking.enabledAtMs !== null}
+            onChange={isOn => (isOn ? setIsSheetOpen(true) : tracker.disableTracking())}
+          />
+        }
+      />
+      {problem && (
+        <View style={styles.problem}>
+          <TrackingProblemBanner problem={problem} />
+        </View>
+      )}
+      {isSheetOpen && <TrackingSetupSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+});
