@@ -1,0 +1,17 @@
+import { type CalendarDate, getYear } from '../../domain/calendarDate';
+import { formatDateRange, formatDateRangeWithYear } from '../../domain/dateFormat';
+import { STATE_NAMES } from '../../domain/states';
+import type { Stay } from '../../domain/trip';
+
+export function formatStayDates(stay: Stay, today: CalendarDate): string {
+  const isCurrentYear = getYear(stay.startDate) === getYear(today);
+  return isCurrentYear ? formatDateRange(stay) : formatDateRangeWithYear(stay);
+}
+
+/** "Colorado today" or "Colorado, Sep 20 – 23" */
+export function describeStay(stay: Stay, today: CalendarDate): string {
+  const stateName = STATE_NAMES[stay.state];
+  return stay.startDate === today && stay.endDate === today
+    ? `${stateName} today`
+    : `${stateName}, ${formatStayDates(stay, today)}`;
+}
