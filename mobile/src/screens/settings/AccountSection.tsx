@@ -4,11 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { useSession } from '../../hooks/useSession';
+import { ExportCsvSheet } from '../share/ExportCsvSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { ExportClientsSheet } from './ExportClientsSheet';
 import { SignOutSheet } from './SignOutSheet';
 
-export function AccountSection({ onExport }: { onExport(): void }): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
+export function AccountSection(): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | 'export' | null>(null);
+  const ExportSheet = useSession().traveler ? ExportCsvSheet : ExportClientsSheet;
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -29,14 +33,9 @@ export function AccountSection({ onExport }: { onExport(): void }): ReactElement
       </List>
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
       {openSheet === 'delete' && (
-        <DeleteAccountSheet
-          onExport={() => {
-            closeSheet();
-            onExport();
-          }}
-          onClose={closeSheet}
-        />
+        <DeleteAccountSheet onExport={() => setOpenSheet('export')} onClose={closeSheet} />
       )}
+      {openSheet === 'export' && <ExportSheet onClose={() => setOpenSheet('delete')} />}
     </Section>
   );
 }

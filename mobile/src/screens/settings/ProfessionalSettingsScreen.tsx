@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
-import type { TabScreenProps } from '../routes';
 import { AccountSection } from './AccountSection';
 import { ProfileCard } from './ProfileCard';
 
-export function ProfessionalSettingsScreen({
-  navigation,
-}: TabScreenProps<'Settings'>): ReactElement {
+export function ProfessionalSettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" subtitle="Your account">
       <ProfileCard />
       <ConfirmEmailBanner message="Then you can invite clients." />
-      <AccountSection onExport={() => navigation.navigate('Clients')} />
+      <AccountSection />
     </Screen>
   );
 }

@@ -6,13 +6,12 @@ import { describeSyncState } from '../../domain/syncSummary';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useTraveler } from '../../hooks/useTraveler';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
-import type { TabScreenProps } from '../routes';
 import { AccountSection } from './AccountSection';
 import { ProfileCard } from './ProfileCard';
 import { ReminderSettingsRow } from './ReminderSettingsRow';
 import { WarningsSection } from './WarningsSection';
 
-export function TravelerSettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+export function TravelerSettingsScreen(): ReactElement {
   const { syncWorker } = useTraveler();
   const syncState = useSyncState();
   return (
@@ -25,7 +24,7 @@ export function TravelerSettingsScreen({ navigation }: TabScreenProps<'Settings'
         </List>
       </Section>
       <WarningsSection />
-      <AccountSection onExport={() => navigation.navigate('Share')} />
+      <AccountSection />
     </Screen>
   );
 }
