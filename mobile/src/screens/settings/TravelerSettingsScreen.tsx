@@ -6,6 +6,7 @@ import { describeSyncState } from '../../domain/syncSummary';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useTraveler } from '../../hooks/useTraveler';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
+import { TrackingSettingsRow } from '../tracking/TrackingSettingsRow';
 import { AccountSection } from './AccountSection';
 import { ProfileCard } from './ProfileCard';
 import { ReminderSettingsRow } from './ReminderSettingsRow';
@@ -20,6 +21,7 @@ export function TravelerSettingsScreen(): ReactElement {
       <ConfirmEmailBanner message="Then your reminders can include day counts." />
       <Section label="Tracking">
         <List>
+          <TrackingSettingsRow />
           <ReminderSettingsRow />
         </List>
       </Section>
