@@ -41,6 +41,12 @@ export function formatWeekdayDate(date: CalendarDate): string {
   return `${WEEKDAY_NAMES[getWeekday(date)].slice(0, 3)}, ${formatMonthDay(date)}`;
 }
 
+/** "Friday, September 24, 2027" */
+export function formatFullDate(date: CalendarDate): string {
+  const monthDay = `${MONTH_NAMES[getMonth(date) - 1]} ${getDayOfMonth(date)}`;
+  return `${WEEKDAY_NAMES[getWeekday(date)]}, ${monthDay}, ${getYear(date)}`;
+}
+
 /** "Oct 4 – 29" or "Aug 2 – Sep 3". Years appear only in a range that crosses New Year. */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (startDate === endDate) {

@@ -1,0 +1,6 @@
+export * from './AbroadSection';
+export * from './DaySheet';
+export * from './ExpandableList';
+export * from './GapSection';
+export * from './MonthCard';
+export * from './TravelCalendar';
