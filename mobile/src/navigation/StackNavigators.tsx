@@ -8,6 +8,8 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { AbroadEditorScreen } from '../screens/calendar/AbroadEditorScreen';
+import { PartialFillScreen } from '../screens/calendar/PartialFillScreen';
 import { ClientScreen } from '../screens/clients/ClientScreen';
 import { ClientStateDetailScreen } from '../screens/clients/ClientStateDetailScreen';
 import { StateDetailScreen } from '../screens/dashboard/StateDetailScreen';
@@ -52,6 +54,8 @@ export function TravelerStack(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="StateDetail" component={StateDetailScreen} />
+      <Stack.Screen name="PartialFill" component={PartialFillScreen} />
+      <Stack.Screen name="AbroadEditor" component={AbroadEditorScreen} />
       <Stack.Screen name="DetectedDays" component={DetectedDaysScreen} />
       <Stack.Screen name="FailedChanges" component={FailedChangesScreen} />
       <Stack.Screen name="Thresholds" component={ThresholdsScreen} />

@@ -4,6 +4,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CalendarDate } from '../domain/calendarDate';
+import type { Gap } from '../domain/gaps';
 import type { StateCode } from '../domain/states';
 import type { TripFields } from '../domain/trip';
 
@@ -35,6 +37,8 @@ export type StackParams = {
   /** Edits the trip `tripId`, or adds one. `initialFields` prefills the form in both cases. */
   TripEditor: { tripId?: string; initialFields?: Partial<TripFields> } | undefined;
   StateDetail: { state: StateCode; year: number };
+  PartialFill: { gap: Gap };
+  AbroadEditor: { initialDate: CalendarDate };
   DetectedDays: undefined;
   FailedChanges: undefined;
   Thresholds: undefined;
