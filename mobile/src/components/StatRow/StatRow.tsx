@@ -10,12 +10,18 @@ export interface Stat {
   tone?: Tone;
 }
 
-export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
+interface StatRowProps {
+  stats: readonly Stat[];
+  /** Lets a line hold more than three stats. */
+  isDense?: boolean;
+}
+
+export function StatRow({ stats, isDense = false }: StatRowProps): ReactElement {
   const { tones } = useTheme();
   return (
     <Card style={styles.row}>
       {stats.map(({ value, label, tone }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, isDense && styles.denseStat]}>
           <Text variant="figure" color={tone && tones[tone].text}>
             {value}
           </Text>
@@ -29,4 +35,5 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   stat: { flexGrow: 1, minWidth: '28%', gap: spacing.xxs },
+  denseStat: { minWidth: 0 },
 });
