@@ -9,12 +9,14 @@ import type { Gap } from '../domain/gaps';
 import type { StateCode } from '../domain/states';
 import type { TripFields } from '../domain/trip';
 
+export type ClientView = 'dashboard' | 'trips' | 'calendar';
+
 export type TabParams = {
   Dashboard: { year?: number } | undefined;
   /** A `year` of null lists all years. */
   Trips: { view?: 'list' | 'calendar'; year?: number | null; state?: StateCode } | undefined;
   Share: undefined;
-  Clients: undefined;
+  Clients: { year?: number } | undefined;
   Invite: undefined;
   Settings: undefined;
 };
@@ -46,7 +48,15 @@ export type StackParams = {
   Import: undefined;
 
   // Professional
-  Client: { clientId: string; displayName: string; year: number };
+  /** `state` and `showsAllYears` filter only the trips view. */
+  Client: {
+    clientId: string;
+    displayName: string;
+    year: number;
+    view?: ClientView;
+    state?: StateCode;
+    showsAllYears?: boolean;
+  };
   ClientStateDetail: { clientId: string; state: StateCode; year: number };
 };
 

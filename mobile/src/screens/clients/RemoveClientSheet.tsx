@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { hasErrorCode } from '../../api/apiError';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { useShowToast } from '../../hooks/useToast';
+import { ReconnectBanner } from '../account/ReconnectBanner';
+import type { StackNavigation } from '../routes';
+import { type Client, evictClient } from './clientCache';
+
+interface RemoveClientSheetProps {
+  client: Client;
+  onClose(): void;
+}
+
+export function RemoveClientSheet({ client, onClose }: RemoveClientSheetProps): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const queryClient = useQueryClient();
+  const { api } = useSession();
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+
+  async function removeClient(): Promise<void> {
+    try {
+      await api.links.removeLink(client.linkId);
+    } catch (error) {
+      // The link is deleted with the client's account.
+      if (!hasErrorCode(error, 'link_not_found')) {
+        throw error;
+      }
+    }
+    onClose();
+    navigation.popTo('Tabs');
+    evictClient(queryClient, client.id);
+    showToast({ message: `${client.displayName} was removed` });
+  }
+
+  return (
+    <ConfirmSheet
+      title="Remove this client?"
+      message={`You'll lose access to the trips and day counts of ${client.displayName} right away. They keep all their records. To see them again, you'll need to send a new invite.`}
+      confirmLabel="Remove client"
+      cancelLabel="Keep client"
+      isDestructive
+      isConfirmDisabled={!isOnline}
+      onConfirm={removeClient}
+      onClose={onClose}>
+      <ReconnectBanner purpose="remove this client" />
+    </ConfirmSheet>
+  );
+}

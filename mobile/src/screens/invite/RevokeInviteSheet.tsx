@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { Invite } from '../../api/types';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { ReconnectBanner } from '../account/ReconnectBanner';
+
+interface RevokeInviteSheetProps {
+  invite: Invite;
+  onRevoke(invite: Invite): Promise<void>;
+  onClose(): void;
+}
+
+export function RevokeInviteSheet({
+  invite,
+  onRevoke,
+  onClose,
+}: RevokeInviteSheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <ConfirmSheet
+      title="Revoke this invite?"
+      message={`The code and link sent to ${invite.email} will stop working. You can invite them again later.`}
+      confirmLabel="Revoke invite"
+      cancelLabel="Keep invite"
+      isDestructive
+      isConfirmDisabled={!isOnline}
+      onConfirm={() => onRevoke(invite).then(onClose)}
+      onClose={onClose}>
+      <ReconnectBanner purpose="revoke this invite" />
+    </ConfirmSheet>
+  );
+}
