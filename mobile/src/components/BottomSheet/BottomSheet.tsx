@@ -1,13 +1,11 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../../hooks/useToast';
 import { createStyleHook, durations, radii, spacing } from '../../theme';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { Toast } from '../Toast';
+import { SheetHeader } from './SheetHeader';
 
 const ENTER_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 80 }] } },
@@ -66,12 +64,7 @@ export function BottomSheet({
             { paddingBottom: insets.bottom },
             !isMotionReduced && ENTER_ANIMATION,
           ]}>
-          <View style={styles.header}>
-            <Text role="heading" variant="figure" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
-          </View>
+          <SheetHeader title={title} onClose={onClose} />
           {searchField && <View style={styles.section}>{searchField}</View>}
           <ScrollView
             alwaysBounceVertical={false}
@@ -96,14 +89,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
   },
   fullHeight: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.screen,
-    paddingBottom: spacing.md,
-  },
-  title: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.xs },
 }));

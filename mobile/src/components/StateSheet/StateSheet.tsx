@@ -1,12 +1,11 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { STATE_NAMES, type StateCode } from '../../domain/states';
 import { listStatesWithPriority, matchesStateQuery } from '../../domain/stateSearch';
 import type { Action } from '../../hooks/useAction';
 import { BottomSheet } from '../BottomSheet';
-import { EmptyState } from '../EmptyState';
 import { OptionList } from '../OptionList';
 import { SearchField } from '../SearchField';
+import { NoStateMatch } from './NoStateMatch';
 
 interface StateSheetProps {
   title: string;
@@ -47,11 +46,7 @@ export function StateSheet({
       {options.length > 0 ? (
         <OptionList options={options} value={value ?? undefined} onSelect={onSelect} />
       ) : (
-        <EmptyState
-          icon={SearchX}
-          title="No state matches"
-          message="Try its name or its two-letter code."
-        />
+        <NoStateMatch />
       )}
     </BottomSheet>
   );

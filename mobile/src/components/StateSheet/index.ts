@@ -1,1 +1,2 @@
 export * from './StateSheet';
+export * from './NoStateMatch';
