@@ -1,7 +1,7 @@
 import type { CalendarDate } from './calendarDate';
 import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
 import type { StateCode } from './states';
-import { type StateSummary, summarizeState } from './stateSummary';
+import { type StateSummary, summarizeState, type SummaryInput } from './stateSummary';
 import { forecastThreshold, type ThresholdForecast } from './thresholdForecast';
 import type { TravelLog } from './travelLog';
 import type { Stay } from './trip';
@@ -29,7 +29,12 @@ export interface StateProgress extends StateSummary {
 }
 
 export function getStateProgress(
-  { travelLog, year, today, detectedStays = [] }: YearQuery,
+  {
+    travelLog,
+    year,
+    today,
+    detectedStays = [],
+  }: Omit<YearQuery, 'travelLog'> & { travelLog: SummaryInput },
   state: StateCode,
 ): StateProgress {
   const trips = travelLog.trips.filter(trip => trip.state === state);

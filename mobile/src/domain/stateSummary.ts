@@ -18,7 +18,10 @@ export interface StateSummary {
   isHomeState: boolean;
 }
 
-interface SummaryInput extends Pick<TravelLog, 'thresholds' | 'warnMarginDays' | 'homeState'> {
+export interface SummaryInput extends Pick<
+  TravelLog,
+  'thresholds' | 'warnMarginDays' | 'homeState'
+> {
   trips: readonly Stay[];
 }
 

@@ -14,7 +14,14 @@ export type ClientView = 'dashboard' | 'trips' | 'calendar';
 export type TabParams = {
   Dashboard: { year?: number } | undefined;
   /** A `year` of null lists all years. */
-  Trips: { view?: 'list' | 'calendar'; year?: number | null; state?: StateCode } | undefined;
+  Trips:
+    | {
+        view?: 'list' | 'calendar';
+        year?: number | null;
+        state?: StateCode | null;
+        scrollTarget?: { tripId: string };
+      }
+    | undefined;
   Share: undefined;
   Clients: { year?: number } | undefined;
   Invite: undefined;

@@ -60,3 +60,8 @@ export function buildLocalRecords(
     hasCompletedFirstSync: server.cursor !== null,
   };
 }
+
+export function findVisibleTrip(records: LocalRecords, tripId: string): LocalTrip | undefined {
+  const trip = records.tripsById.get(tripId);
+  return trip && isVisibleTrip(trip) ? trip : undefined;
+}

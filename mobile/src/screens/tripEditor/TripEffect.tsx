@@ -1,0 +1,56 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { type ReactElement, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { getYear } from '../../domain/calendarDate';
+import type { TravelLog } from '../../domain/travelLog';
+import {
+  findOverlappingTrips,
+  forecastTrip,
+  formatOverlapWarning,
+} from '../../domain/tripForecast';
+import { validateDateRange } from '../../domain/tripValidation';
+import { useToday } from '../../hooks/useToday';
+import { ForecastCard } from './ForecastCard';
+import type { TripForm } from './useTripForm';
+
+interface TripEffectProps {
+  control: TripForm['control'];
+  travelLog: TravelLog;
+  editedTripId?: string;
+}
+
+/** The overlap warning and the forecast, once the form has a state and valid dates. */
+export function TripEffect({ control, travelLog, editedTripId }: TripEffectProps): ReactElement {
+  const today = useToday();
+  const [state, startDate, endDate] = useWatch({
+    control,
+    name: ['state', 'startDate', 'endDate'],
+  });
+  const { overlappingTrips, forecasts } = useMemo(() => {
+    const stay = state && { state, startDate, endDate };
+    if (!stay || Object.keys(validateDateRange(stay, today)).length > 0) {
+      return { overlappingTrips: [], forecasts: [] };
+    }
+    return {
+      overlappingTrips: findOverlappingTrips(travelLog.trips, stay, editedTripId),
+      forecasts: forecastTrip(travelLog, stay, today, editedTripId),
+    };
+  }, [travelLog, editedTripId, state, startDate, endDate, today]);
+  const showsYear = forecasts.some(({ year }) => year !== getYear(today));
+
+  return (
+    <>
+      {overlappingTrips.length > 0 && (
+        <Banner tone="info" icon={Layers} message={formatOverlapWarning(overlappingTrips)} />
+      )}
+      {forecasts.map(forecast => (
+        <ForecastCard
+          key={`${forecast.year}:${forecast.state}`}
+          forecast={forecast}
+          showsYear={showsYear}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { useController } from 'react-hook-form';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Field } from '../../components/Field';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { FormTextField } from '../../components/TextField';
+import type { TravelLog } from '../../domain/travelLog';
+import { PURPOSE_LABELS, TRIP_PURPOSES } from '../../domain/trip';
+import { spacing } from '../../theme';
+import { DateFields } from './DateFields';
+import { LocationFields } from './LocationFields';
+import { NotesField } from './NotesField';
+import { TripEffect } from './TripEffect';
+import { useScrollToError } from './useScrollToError';
+import type { TripForm } from './useTripForm';
+
+const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
+
+interface TripFormFieldsProps {
+  form: TripForm;
+  travelLog: TravelLog;
+  editedTripId?: string;
+  hasInitialEndDate: boolean;
+  scrollViewRef: RefObject<ScrollView | null>;
+  banner: ReactNode;
+}
+
+export function TripFormFields({
+  form,
+  travelLog,
+  editedTripId,
+  hasInitialEndDate,
+  scrollViewRef,
+  banner,
+}: TripFormFieldsProps): ReactElement {
+  const { control } = form;
+  const purposeField = useController({ control, name: 'purpose' }).field;
+  const { contentRef, registerGroup } = useScrollToError(scrollViewRef, form.formState);
+
+  return (
+    <View ref={contentRef} style={styles.content}>
+      {banner}
+      <View ref={registerGroup('location')} style={styles.group}>
+        <LocationFields control={control} trips={travelLog.trips} />
+      </View>
+      <View ref={registerGroup('dates')} style={styles.group}>
+        <DateFields form={form} hasInitialEndDate={hasInitialEndDate} />
+      </View>
+      <TripEffect control={control} travelLog={travelLog} editedTripId={editedTripId} />
+      <Field label="Purpose">
+        <SegmentedControl
+          accessibilityLabel="Purpose"
+          options={PURPOSE_OPTIONS}
+          value={purposeField.value}
+          onChange={purposeField.onChange}
+        />
+      </Field>
+      <View ref={registerGroup('income')}>
+        <FormTextField
+          control={control}
+          name="income"
+          label="Income earned (optional)"
+          prefix="$"
+          suffix="USD"
+          inputMode="decimal"
+          autoComplete="off"
+          enterKeyHint="done"
+        />
+      </View>
+      <View ref={registerGroup('notes')} style={styles.group}>
+        <NotesField control={control} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  group: { gap: spacing.sm },
+});

@@ -1,0 +1,33 @@
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { StackNavigation, TabParams } from '../routes';
+
+type TripsParams = NonNullable<TabParams['Trips']>;
+
+interface EditorExit {
+  isClosing: boolean;
+  closeEditor(tripsParams: TripsParams): void;
+}
+
+/** Returns to Trips after the render in which `isClosing` turns the discard guard off. */
+export function useCloseEditor(): EditorExit {
+  const navigation = useNavigation<StackNavigation>();
+  const [tripsParams, setTripsParams] = useState<TripsParams | null>(null);
+
+  useEffect(() => {
+    if (!tripsParams) {
+      return;
+    }
+    const [tabsRoute, ...stackRoutes] = navigation.getState().routes;
+    // Links can open a second editor above one that still holds unsaved input.
+    if (stackRoutes.filter(route => route.name === 'TripEditor').length > 1) {
+      navigation.goBack();
+      return;
+    }
+    // Merging keeps the calendar open for a user who came from it.
+    const merge = getFocusedRouteNameFromRoute(tabsRoute) === 'Trips';
+    navigation.popTo('Tabs', { screen: 'Trips', params: tripsParams, merge });
+  }, [navigation, tripsParams]);
+
+  return { isClosing: tripsParams !== null, closeEditor: setTripsParams };
+}
