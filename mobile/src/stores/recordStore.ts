@@ -51,8 +51,13 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
 
   const writer: RecordWriter = {
     async appendOperations(changes) {
-      const newOperations = changes.map(change => ({ ...change, sequence: ++lastSequence }));
+      const newOperations = changes.map((change, index) => ({
+        ...change,
+        sequence: lastSequence + index + 1,
+      }));
       await writeOperations(storage, newOperations);
+      // A failed write can leave some of its keys behind. Its retry must overwrite them.
+      lastSequence += changes.length;
       operations = [...operations, ...newOperations];
     },
     async replaceOperations(replacements) {
