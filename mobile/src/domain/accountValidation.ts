@@ -35,8 +35,12 @@ export function validateNewPassword(password: string): string | undefined {
     : undefined;
 }
 
+export function normalizeCode(code: string): string {
+  return code.replace(/[\s-]/g, '').toUpperCase();
+}
+
 export function validateCode(code: string): string | undefined {
-  return code.replace(/[\s-]/g, '').length === CODE_LENGTH
+  return normalizeCode(code).length === CODE_LENGTH
     ? undefined
     : `Enter the ${CODE_LENGTH}-character code from the email.`;
 }

@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
+import Mail from 'lucide-react-native/icons/mail';
+import { type ReactElement, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { hasErrorCode } from '../../api/apiError';
+import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
+import { CODE_FIELD, FormTextField } from '../../components/TextField';
+import { normalizeCode } from '../../domain/accountValidation';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { ReconnectBanner } from '../account/ReconnectBanner';
+import type { StackScreenProps } from '../routes';
+import { ConsentSummary } from './ConsentSummary';
+import { useSharing } from './useSharing';
 
-export function InviteCodeScreen(): ReactElement {
-  return <Screen title="InviteCode">{null}</Screen>;
+const FIELD_ERROR_CODES = [
+  'invite_not_found',
+  'invite_email_mismatch',
+  'invite_expired',
+  'invite_revoked',
+  'invite_used',
+];
+
+export function InviteCodeScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'InviteCode'>): ReactElement {
+  const { user } = useSession();
+  const isOnline = useIsOnline();
+  const { lists, acceptInvite } = useSharing();
+  const form = useForm({ defaultValues: { code: params?.code ?? '' } });
+  const { control, formState, reset } = form;
+  const enteredCode = normalizeCode(useWatch({ control, name: 'code' }));
+  const matchingInvite = lists?.invites.find(invite => invite.code === enteredCode);
+
+  // A link that arrives while this screen is open replaces `params`.
+  useEffect(() => reset({ code: params?.code ?? '' }), [params, reset]);
+
+  const submitForm = useFormSubmit(form, async ({ code }) => {
+    try {
+      await acceptInvite(normalizeCode(code));
+      navigation.popTo('Tabs', { screen: 'Share' });
+    } catch (error) {
+      if (!hasErrorCode(error, ...FIELD_ERROR_CODES)) {
+        throw error;
+      }
+      form.setError('code', { type: error.code, message: error.message }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <Screen
+      title="Invite code"
+      subtitle="From your tax professional"
+      onBack={navigation.goBack}
+      footer={
+        <SubmitButton
+          label="Accept"
+          formState={formState}
+          isDisabled={!isOnline}
+          onPress={submitForm}
+        />
+      }>
+      <ReconnectBanner purpose="accept an invite" />
+      <FormTextField
+        {...CODE_FIELD}
+        control={control}
+        name="code"
+        hint="The 8 characters in your invite email."
+        enterKeyHint="done"
+      />
+      {formState.errors.code?.type === 'invite_email_mismatch' && (
+        <Banner
+          tone="info"
+          icon={Mail}
+          message={`You're signed in as ${user.email}. Ask for an invite to this address, or sign in with the other one.`}
+        />
+      )}
+      <ConsentSummary professional={matchingInvite?.professional} />
+    </Screen>
+  );
 }
