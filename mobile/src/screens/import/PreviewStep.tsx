@@ -1,0 +1,105 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { type Stat, StatRow } from '../../components/StatRow';
+import { formatCount, formatInteger } from '../../domain/text';
+import { PURPOSE_LABELS, TRIP_PURPOSES } from '../../domain/trip';
+import {
+  countAdditions,
+  describeAdditions,
+  findTripLimitError,
+  type ImportPlan,
+  planImportWithPurpose,
+} from '../../domain/tripImport';
+import { useRecords } from '../../hooks/useTraveler';
+import { spacing } from '../../theme';
+import { ImportLayout } from './ImportLayout';
+import { PreviewList } from './PreviewList';
+import { PreviewOptions } from './PreviewOptions';
+import type { DraftProps } from './useImportFlow';
+
+const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
+
+function listStats(plan: ImportPlan, errorCount: number): Stat[] {
+  const duplicateCount = plan.duplicateTrips.length + plan.duplicateAbroadPeriods.length;
+  return [
+    { value: formatInteger(countAdditions(plan)), label: 'to add' },
+    {
+      value: formatInteger(duplicateCount),
+      label: duplicateCount === 1 ? 'duplicate' : 'duplicates',
+    },
+    {
+      value: formatInteger(errorCount),
+      label: errorCount === 1 ? 'error' : 'errors',
+      tone: errorCount > 0 ? 'danger' : undefined,
+    },
+  ];
+}
+
+export function PreviewStep({ draft, flow }: DraftProps): ReactElement {
+  const records = useRecords();
+  const { parsed, purpose, saveError } = draft;
+  const plan = useMemo(
+    () => planImportWithPurpose(parsed, records, purpose),
+    [parsed, records, purpose],
+  );
+  const hasAdditions = countAdditions(plan) > 0;
+  const errorCount = parsed.errors.length;
+  const limitError = findTripLimitError(records.trips.length, plan.tripsToAdd.length);
+  const errorMessage = limitError ?? saveError;
+
+  const header = (
+    <View style={styles.header}>
+      {errorMessage !== undefined && (
+        <Banner tone="danger" icon={CircleAlert} message={errorMessage} />
+      )}
+      <PreviewOptions draft={draft} flow={flow} />
+      <StatRow stats={listStats(plan, errorCount)} />
+      {!hasAdditions && errorCount === 0 && (
+        <Banner tone="info" icon={CopyCheck} message="You already have everything in this file." />
+      )}
+      {!parsed.hasPurposeColumn && plan.tripsToAdd.length > 0 && (
+        <Field label="Purpose" hint="The file doesn't say, so this applies to every new trip.">
+          <SegmentedControl
+            accessibilityLabel="Purpose"
+            options={PURPOSE_OPTIONS}
+            value={purpose}
+            onChange={newPurpose => flow.setPurpose(draft, newPurpose)}
+          />
+        </Field>
+      )}
+      {errorCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`${formatCount(errorCount, 'row')} will be left out. You can fix your spreadsheet and import it again.`}
+        />
+      )}
+    </View>
+  );
+  const footer = hasAdditions ? (
+    <Button
+      label={`Import ${describeAdditions(plan)}`}
+      isDisabled={limitError !== undefined}
+      onPress={() => flow.saveAdditions(draft, plan)}
+    />
+  ) : (
+    <Button label="Choose another file" onPress={flow.chooseFile} />
+  );
+
+  return (
+    <ImportLayout subtitle="Check before you import" isScrollable={false} footer={footer}>
+      <PreviewList plan={plan} errors={parsed.errors} header={header} />
+    </ImportLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});
