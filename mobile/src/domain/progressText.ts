@@ -57,11 +57,7 @@ export function buildHeadline(progress: StateProgress, possessive: 'your' | 'the
   return {
     figure: remainingDayCount,
     title: `more ${pluralizeNoun(remainingDayCount, 'day')} in ${STATE_NAMES[state]}`,
-    description: {
-      possible: `would reach ${threshold}`,
-      unreachable: `would reach ${threshold}, but the year ends first`,
-      yearEnded: `would have reached ${threshold}`,
-    }[forecast.type],
+    description: `${forecast.type === 'yearEnded' ? 'would have reached' : 'would reach'} ${threshold}`,
   };
 }
 
@@ -93,7 +89,7 @@ export function describeForecast(
     case 'unreachable':
       return {
         title: 'Out of reach this year',
-        description: `Going by the days logged, too few are left in ${year} to reach ${thresholdDays}`,
+        description: `The days logged here and the rest of ${year} add up to fewer than ${thresholdDays}`,
       };
     case 'yearEnded':
       return {

@@ -8,6 +8,18 @@ function summarizeLog(logFields: Partial<TravelLog>, detectedStays?: Stay[]) {
   return summarizeYear({ travelLog, year: 2026, today: '2026-09-24', detectedStays });
 }
 
+test('lists the highest status first, and then the most days', () => {
+  const trips = [
+    buildTripOfLength('CA', 20),
+    buildTripOfLength('NY', 100),
+    buildTripOfLength('TX', 6),
+  ];
+
+  const { states } = summarizeLog({ trips, thresholds: { TX: 30 } });
+
+  expect(states.map(({ state }) => state)).toEqual(['TX', 'NY', 'CA']);
+});
+
 describe('closestState', () => {
   const trips = [
     buildTripOfLength('FL', 190),

@@ -1,11 +1,11 @@
 import { countDistinctDays, getYearRange, sumDays } from './dateRange';
 import { countPlannedDays, filterByYear, groupStaysByState } from './dayCounts';
-import { isHigherStatus } from './residencyStatus';
+import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
 import { getStateProgress, type StateProgress, type YearQuery } from './stateProgress';
 import { findUnloggedRanges, listLoggedRanges } from './unloggedDays';
 
 export interface YearSummary {
-  /** Each state that has a day or a `detectedIncrease`, ordered by most days, those included. */
+  /** Each state that has a day or a `detectedIncrease`, by highest status and then most days. */
   states: StateProgress[];
   /** Never the home state. */
   closestState: StateProgress | undefined;
@@ -18,20 +18,31 @@ function countProjectedDays({ dayCount, detectedIncrease }: StateProgress): numb
   return dayCount + (detectedIncrease?.addedDayCount ?? 0);
 }
 
-function compareByDayCount(first: StateProgress, second: StateProgress): number {
+function getProjectedStatus({ status, detectedIncrease }: StateProgress): ResidencyStatus {
+  return detectedIncrease?.status ?? status;
+}
+
+/** Puts the higher status first. */
+function compareStatuses(first: ResidencyStatus, second: ResidencyStatus): number {
+  if (first === second) {
+    return 0;
+  }
+  return isHigherStatus(first, second) ? -1 : 1;
+}
+
+function compareRows(first: StateProgress, second: StateProgress): number {
   return (
-    countProjectedDays(second) - countProjectedDays(first) || (first.state < second.state ? -1 : 1)
+    compareStatuses(getProjectedStatus(first), getProjectedStatus(second)) ||
+    countProjectedDays(second) - countProjectedDays(first) ||
+    (first.state < second.state ? -1 : 1)
   );
 }
 
 /** Status comes first, so that detected days never put a Safe state ahead of a Reached one. */
 function compareByThresholdDistance(first: StateProgress, second: StateProgress): number {
-  if (first.status !== second.status) {
-    return isHigherStatus(first.status, second.status) ? -1 : 1;
-  }
   const getDistance = (progress: StateProgress): number =>
     progress.thresholdDays - countProjectedDays(progress);
-  return getDistance(first) - getDistance(second);
+  return compareStatuses(first.status, second.status) || getDistance(first) - getDistance(second);
 }
 
 function listStateProgress({
@@ -51,7 +62,7 @@ function listStateProgress({
     );
   })
     .filter(({ dayCount, detectedIncrease }) => dayCount > 0 || detectedIncrease !== null)
-    .sort(compareByDayCount);
+    .sort(compareRows);
 }
 
 /** Computes every figure of the Dashboard from ranges, without expanding a trip into its dates. */

@@ -11,14 +11,14 @@ import {
 import { STATUS_LABELS } from '../../domain/residencyStatus';
 import { hasUnloggedDayRisk, type StateProgress } from '../../domain/stateProgress';
 import { spacing, statusTones } from '../../theme';
-import { Banner } from '../Banner';
 import { Card } from '../Card';
+import { InlineNote } from '../InlineNote';
 import { ProgressBar } from '../ProgressBar';
 import { StatusTag } from '../StatusTag';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const MIN_SENTENCE_WIDTH = 140;
+const MIN_TEXT_WIDTH = 130;
 
 interface ThresholdCardProps {
   label: string;
@@ -36,9 +36,9 @@ export function ThresholdCard({
   onPress,
 }: ThresholdCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const wrappingStyle = [styles.flexible, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   const { status, dayCount, plannedDayCount, thresholdDays, detectedIncrease } = progress;
   const { figure, title, description } = buildHeadline(progress, isClientView ? 'their' : 'your');
-  const detectedWarning = detectedIncrease && describeDetectedIncrease(detectedIncrease);
   const unloggedWarning = hasUnloggedDayRisk(progress, unloggedDayCount)
     ? describeUnloggedDayRisk(progress, unloggedDayCount)
     : null;
@@ -46,12 +46,14 @@ export function ThresholdCard({
   const card = (
     <Card>
       <View style={styles.line}>
-        <Text variant="caption">{label}</Text>
+        <Text variant="caption" style={wrappingStyle}>
+          {label}
+        </Text>
         <StatusTag status={status} />
       </View>
       <View accessible={!onPress} style={styles.headline}>
         <Text variant="display">{figure}</Text>
-        <View style={[styles.sentence, { flexBasis: MIN_SENTENCE_WIDTH * fontScale }]}>
+        <View style={wrappingStyle}>
           <Text variant="rowTitle">{title}</Text>
           <Text variant="secondary">{description}</Text>
         </View>
@@ -69,11 +71,15 @@ export function ThresholdCard({
           <Text variant="caption">{`${dayCount} / ${thresholdDays}`}</Text>
         </View>
       </View>
-      {detectedWarning !== null && (
-        <Banner tone="warning" icon={MapPin} message={detectedWarning} />
+      {detectedIncrease && (
+        <InlineNote
+          tone={statusTones[detectedIncrease.status]}
+          icon={MapPin}
+          message={describeDetectedIncrease(detectedIncrease)}
+        />
       )}
       {unloggedWarning !== null && (
-        <Banner tone="warning" icon={CalendarX} message={unloggedWarning} />
+        <InlineNote tone="warning" icon={CalendarX} message={unloggedWarning} />
       )}
     </Card>
   );
@@ -86,7 +92,7 @@ export function ThresholdCard({
     STATUS_LABELS[status],
     `${figure} ${title} ${description}`,
     describeDayCount(progress),
-    detectedWarning,
+    detectedIncrease && describeDetectedIncrease(detectedIncrease),
     unloggedWarning,
   ];
   return (
@@ -105,6 +111,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  sentence: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   progress: { gap: spacing.sm },
 });

@@ -3,27 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeDetectedIncrease, describeRemainingDays } from '../../domain/progressText';
 import { STATUS_LABELS } from '../../domain/residencyStatus';
-import type { DetectedIncrease, StateProgress } from '../../domain/stateProgress';
+import type { StateProgress } from '../../domain/stateProgress';
 import { STATE_NAMES } from '../../domain/states';
 import { formatCount } from '../../domain/text';
-import { sizes, spacing, statusTones, useTheme } from '../../theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { spacing, statusTones, useTheme } from '../../theme';
 import { Badge } from '../Badge';
-import { Icon } from '../Icon';
+import { InlineNote } from '../InlineNote';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-function DetectedIncreaseNote({ increase }: { increase: DetectedIncrease }): ReactElement {
-  const color = useTheme().tones[statusTones[increase.status]].text;
-  return (
-    <View style={styles.note}>
-      <Icon icon={MapPin} color={color} size={sizes.iconSmall} />
-      <Text variant="tag" color={color} style={styles.noteText}>
-        {describeDetectedIncrease(increase)}
-      </Text>
-    </View>
-  );
-}
 
 interface StateRowProps {
   progress: StateProgress;
@@ -32,6 +21,7 @@ interface StateRowProps {
 
 export function StateRow({ progress, onPress }: StateRowProps): ReactElement {
   const { tones } = useTheme();
+  const isCompact = useIsCompact();
   const { state, status, dayCount, plannedDayCount, thresholdDays, detectedIncrease } = progress;
   const tone = statusTones[status];
   const tags = progress.isHomeState ? [STATUS_LABELS[status], 'Home'] : [STATUS_LABELS[status]];
@@ -49,41 +39,44 @@ export function StateRow({ progress, onPress }: StateRowProps): ReactElement {
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}>
-      <Badge content={state} tone={tone} />
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="rowTitle">{STATE_NAMES[state]}</Text>
-          <Text variant="heading">
-            {dayCount}
-            <Text variant="caption">{` / ${thresholdDays}`}</Text>
-          </Text>
+      <View style={styles.summary}>
+        {!isCompact && <Badge content={state} tone={tone} />}
+        <View style={styles.body}>
+          <View style={styles.line}>
+            <Text variant="rowTitle">{STATE_NAMES[state]}</Text>
+            <Text variant="heading">
+              {dayCount}
+              <Text variant="caption">{` / ${thresholdDays}`}</Text>
+            </Text>
+          </View>
+          <ProgressBar
+            value={dayCount}
+            tentativeValue={plannedDayCount}
+            maximum={thresholdDays}
+            tone={tone}
+          />
+          <View style={styles.line}>
+            <Text variant="tag" color={tones[tone].text}>
+              {tags.join(' · ')}
+            </Text>
+            <Text variant="secondary">{describeRemainingDays(progress)}</Text>
+          </View>
         </View>
-        <ProgressBar
-          value={dayCount}
-          tentativeValue={plannedDayCount}
-          maximum={thresholdDays}
-          tone={tone}
-        />
-        <View style={styles.line}>
-          <Text variant="tag" color={tones[tone].text}>
-            {tags.join(' · ')}
-          </Text>
-          <Text variant="secondary">{describeRemainingDays(progress)}</Text>
-        </View>
-        {detectedIncrease && <DetectedIncreaseNote increase={detectedIncrease} />}
       </View>
+      {detectedIncrease && (
+        <InlineNote
+          tone={statusTones[detectedIncrease.status]}
+          icon={MapPin}
+          message={describeDetectedIncrease(detectedIncrease)}
+        />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1, gap: spacing.xs },
   line: {
     flexDirection: 'row',
@@ -92,6 +85,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  noteText: { flex: 1 },
 });

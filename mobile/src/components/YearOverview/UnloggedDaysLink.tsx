@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
     // The touch target extends into the gaps around the heading.
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
 });

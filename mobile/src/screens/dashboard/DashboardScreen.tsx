@@ -11,7 +11,9 @@ import { useDetectedStays } from '../../hooks/useDetectedStays';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler';
+import { DetectedDaysBanner } from '../detectedDays/DetectedDaysBanner';
 import type { TabScreenProps } from '../routes';
+import { TrackingStoppedBanner } from '../tracking/TrackingStoppedBanner';
 import { EmptyDashboard } from './EmptyDashboard';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
@@ -47,6 +49,8 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
           <AddTripButton onPress={openTripEditor} />
         </>
       }>
+      <TrackingStoppedBanner />
+      <DetectedDaysBanner />
       {isLoading ? (
         <Skeleton accessibilityLabel="Loading your trips" hasSummaryCard />
       ) : (

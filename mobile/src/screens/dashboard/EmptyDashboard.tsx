@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { LoadError } from '../../components/LoadError';
 import { TileMap } from '../../components/TileMap';
 import { useRecords, useTraveler } from '../../hooks/useTraveler';
+import { TrackingPromptRow } from '../tracking/TrackingPromptRow';
 
 interface EmptyDashboardProps {
   year: number;
@@ -34,6 +35,7 @@ export function EmptyDashboard({ year, onAddTrip, onImport }: EmptyDashboardProp
         action={{ label: 'Add a trip', onPress: onAddTrip }}
       />
       <List>
+        <TrackingPromptRow />
         <ListRow
           icon={FileUp}
           title="Import a spreadsheet"
