@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHeader } from '../../components/BottomSheet';
@@ -36,6 +36,7 @@ export function StatePicker({
   const { colors, tones } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error) });
   // The library's ref type does not admit null.
   const dropdownRef = useRef<IDropdownRef>({ open() {}, close() {} });
@@ -119,7 +120,7 @@ export function StatePicker({
         style={[boxStyle, styles.box]}
         selectedTextStyle={styles.value}
         placeholderStyle={[styles.value, styles.placeholder]}
-        containerStyle={[styles.sheet, { top: insets.top + spacing.xl }]}
+        containerStyle={[styles.sheet, { width, marginTop: insets.top }]}
       />
     </Field>
   );
@@ -130,10 +131,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   value: { ...typography.input, color: colors.textPrimary, paddingVertical: spacing.md + 1 },
   placeholder: { color: colors.textSecondary },
   sheet: {
-    position: 'absolute',
+    flex: 1,
     left: 0,
-    bottom: 0,
-    width: '100%',
     maxHeight: '100%',
     backgroundColor: colors.background,
     borderWidth: 0,
