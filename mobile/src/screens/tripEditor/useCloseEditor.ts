@@ -18,14 +18,17 @@ export function useCloseEditor(): EditorExit {
     if (!tripsParams) {
       return;
     }
-    const [tabsRoute, ...stackRoutes] = navigation.getState().routes;
+    const { routes, index } = navigation.getState();
     // Links can open a second editor above one that still holds unsaved input.
-    if (stackRoutes.filter(route => route.name === 'TripEditor').length > 1) {
-      navigation.goBack();
+    const previousEditorIndex = routes
+      .map(route => route.name)
+      .lastIndexOf('TripEditor', index - 1);
+    if (previousEditorIndex !== -1) {
+      navigation.pop(index - previousEditorIndex);
       return;
     }
     // Merging keeps the calendar open for a user who came from it.
-    const merge = getFocusedRouteNameFromRoute(tabsRoute) === 'Trips';
+    const merge = getFocusedRouteNameFromRoute(routes[0]) === 'Trips';
     navigation.popTo('Tabs', { screen: 'Trips', params: tripsParams, merge });
   }, [navigation, tripsParams]);
 
