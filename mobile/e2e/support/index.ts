@@ -16,3 +16,4 @@ export * from './settings';
 export * from './shareTab';
 export * from './sharing';
 export * from './trips';
+export * from './tripSync';
