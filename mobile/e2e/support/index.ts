@@ -15,5 +15,6 @@ export * from './records';
 export * from './settings';
 export * from './shareTab';
 export * from './sharing';
+export * from './tracking';
 export * from './trips';
 export * from './tripSync';
