@@ -1,6 +1,5 @@
 import { type AlertNotifier, createAlertNotifier } from '../alerts/alertNotifier';
 import type { AuthorizedApi } from '../api/apiClient';
-import { getTimeZone } from '../domain/clock';
 import { createDeviceStorage, createUserStorage } from '../stores/jsonStorage';
 import { loadRecordStore, type RecordStore } from '../stores/recordStore';
 import { ignoreError } from '../stores/taskQueue';
@@ -57,14 +56,6 @@ export async function loadTravelerSession(
     alertNotifier.requestPermissionOnce().catch(ignoreError);
   });
 
-  async function syncWithTimeZone(): Promise<void> {
-    await syncWorker.syncNow();
-    const timeZone = getTimeZone();
-    if (timeZone !== recordStore.getState().local.settings.timeZone) {
-      await api.settings.updateSettings({ timeZone });
-    }
-  }
-
   return {
     recordStore,
     actions: { ...createTripActions(editQueueAsUser), ...createRecordActions(editQueueAsUser) },
@@ -76,7 +67,7 @@ export async function loadTravelerSession(
       await syncWorker.syncNow();
     },
     resume() {
-      syncWithTimeZone().catch(ignoreError);
+      syncWorker.requestSync();
       tracker.checkPosition().catch(ignoreError);
       alertNotifier.checkAlerts().catch(ignoreError);
     },

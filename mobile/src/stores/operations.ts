@@ -25,6 +25,19 @@ export type Operation = Change & {
 
 export type TripOperation = Extract<Operation, TripChange>;
 
+export interface QueueEdit {
+  changes?: readonly Change[];
+  obsoleteOperations?: readonly Operation[];
+}
+
+export function omitOperations(
+  operations: readonly Operation[],
+  omittedOperations: readonly Operation[],
+): Operation[] {
+  const omittedSequences = new Set(omittedOperations.map(({ sequence }) => sequence));
+  return operations.filter(({ sequence }) => !omittedSequences.has(sequence));
+}
+
 export function isTripOperation(operation: Operation): operation is TripOperation {
   return 'tripId' in operation;
 }
@@ -43,8 +56,11 @@ export function getRecordKeys(change: Change): string[] {
     case 'updateTrip':
     case 'deleteTrip':
       return [`trip:${change.tripId}`];
-    case 'updateSettings':
-      return Object.keys(change.settings).map(name => `setting:${name}`);
+    case 'updateSettings': {
+      // The server merges lastAlertByState, so each of its entries is a record of its own.
+      const { lastAlertByState, ...settings } = change.settings;
+      return Object.keys({ ...settings, ...lastAlertByState }).map(name => `setting:${name}`);
+    }
     case 'updateThresholds':
       return change.thresholds.map(({ state }) => `threshold:${state}`);
     case 'saveLocationDays':

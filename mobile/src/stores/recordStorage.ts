@@ -6,7 +6,6 @@ import { getLocationDayKey, type LocationDay } from '../domain/locationDay';
 import type { Settings, Thresholds } from '../domain/settings';
 import type { AbroadPeriod } from '../domain/travelLog';
 import type { JsonEntry, JsonStorage } from './jsonStorage';
-import type { Operation } from './operations';
 import {
   EMPTY_SERVER_RECORDS,
   mergeServerUpdate,
@@ -14,34 +13,12 @@ import {
   type ServerUpdate,
 } from './serverRecords';
 
-const OPERATION_PREFIX = 'operation:';
 const TRIP_PREFIX = 'trip:';
 const LOCATION_DAY_PREFIX = 'locationDay:';
 const ABROAD_PERIOD_PREFIX = 'abroadPeriod:';
 const SETTINGS_KEY = 'settings';
 const THRESHOLDS_KEY = 'thresholds';
 const CURSOR_KEY = 'cursor';
-
-export async function readOperations(storage: JsonStorage): Promise<Operation[]> {
-  const operations = await storage.readItems<Operation>(OPERATION_PREFIX);
-  return operations.sort((first, second) => first.sequence - second.sequence);
-}
-
-export function writeOperations(
-  storage: JsonStorage,
-  operations: readonly Operation[],
-): Promise<void> {
-  return storage.writeItems(
-    operations.map(operation => [OPERATION_PREFIX + operation.sequence, operation]),
-  );
-}
-
-export function deleteOperations(
-  storage: JsonStorage,
-  operations: readonly Operation[],
-): Promise<void> {
-  return storage.removeItems(operations.map(operation => OPERATION_PREFIX + operation.sequence));
-}
 
 export async function readServerRecords(storage: JsonStorage): Promise<ServerRecords> {
   return mergeServerUpdate(EMPTY_SERVER_RECORDS, {
@@ -69,4 +46,9 @@ export async function writeServerUpdate(storage: JsonStorage, update: ServerUpda
   if (update.cursor !== undefined) {
     await storage.writeItems([[CURSOR_KEY, update.cursor]]);
   }
+}
+
+/** Makes the next pull download every trip. */
+export function deleteCursor(storage: JsonStorage): Promise<void> {
+  return storage.removeItems([CURSOR_KEY]);
 }

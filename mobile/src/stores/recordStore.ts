@@ -2,14 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { indexItems } from '../domain/collections';
 import type { JsonStorage } from './jsonStorage';
 import { buildLocalRecords, type LocalRecords } from './localRecords';
-import type { Change, Operation } from './operations';
-import {
-  deleteOperations,
-  readOperations,
-  readServerRecords,
-  writeOperations,
-  writeServerUpdate,
-} from './recordStorage';
+import { omitOperations, type Operation, type QueueEdit } from './operations';
+import { loadOperationStorage } from './operationStorage';
+import { readServerRecords, writeServerUpdate } from './recordStorage';
 import { mergeServerUpdate, type ServerRecords, type ServerUpdate } from './serverRecords';
 import { createTaskQueue } from './taskQueue';
 
@@ -21,7 +16,8 @@ export interface RecordState {
 
 /** Each method changes memory only after its storage write has succeeded. */
 export interface RecordWriter {
-  appendOperations(changes: readonly Change[]): Promise<void>;
+  /** The only method whose write is atomic. */
+  commitEdit(edit: Required<QueueEdit>): Promise<void>;
   replaceOperations(operations: readonly Operation[]): Promise<void>;
   removeOperations(operations: readonly Operation[]): Promise<void>;
   saveServerUpdate(update: ServerUpdate): Promise<void>;
@@ -37,9 +33,9 @@ export interface RecordStore extends Omit<StoreApi<RecordState>, 'setState'> {
 
 /** Rejects when storage cannot be read, so that empty state is never written over it. */
 export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore> {
+  const operationStorage = await loadOperationStorage(storage);
+  let operations = await operationStorage.readOperations();
   let server = await readServerRecords(storage);
-  let operations = await readOperations(storage);
-  let lastSequence = operations.at(-1)?.sequence ?? 0;
 
   const buildState = (): RecordState => ({
     server,
@@ -50,27 +46,20 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
   const runExclusive = createTaskQueue();
 
   const writer: RecordWriter = {
-    async appendOperations(changes) {
-      const newOperations = changes.map((change, index) => ({
-        ...change,
-        sequence: lastSequence + index + 1,
-      }));
-      await writeOperations(storage, newOperations);
-      // A failed write can leave some of its keys behind. Its retry must overwrite them.
-      lastSequence += changes.length;
-      operations = [...operations, ...newOperations];
+    async commitEdit(edit) {
+      const newOperations = await operationStorage.commitEdit(edit);
+      operations = [...omitOperations(operations, edit.obsoleteOperations), ...newOperations];
     },
     async replaceOperations(replacements) {
-      await writeOperations(storage, replacements);
+      await operationStorage.writeOperations(replacements);
       const replacementsBySequence = indexItems(replacements, ({ sequence }) => sequence);
       operations = operations.map(
         operation => replacementsBySequence.get(operation.sequence) ?? operation,
       );
     },
     async removeOperations(removedOperations) {
-      await deleteOperations(storage, removedOperations);
-      const removedSequences = new Set(removedOperations.map(({ sequence }) => sequence));
-      operations = operations.filter(({ sequence }) => !removedSequences.has(sequence));
+      await operationStorage.deleteOperations(removedOperations);
+      operations = omitOperations(operations, removedOperations);
     },
     async saveServerUpdate(update) {
       await writeServerUpdate(storage, update);

@@ -1,7 +1,13 @@
 import { MAX_BATCH_SIZE } from '../api/trips';
 import type { ServerTrip } from '../api/types';
 import { indexItems } from '../domain/collections';
-import { getRecordKeys, type Operation } from '../stores/operations';
+import {
+  type Change,
+  getRecordKeys,
+  omitOperations,
+  type Operation,
+  type QueueEdit,
+} from '../stores/operations';
 
 export type CreateTripOperation = Extract<Operation, { type: 'createTrip' }>;
 
@@ -18,6 +24,23 @@ export function listSendableOperations(operations: readonly Operation[]): Operat
     }
   }
   return sendableOperations;
+}
+
+/** Returns the failed and held-back operations. Any other may be in flight, and must stay queued. */
+export function listBlockedOperations(operations: readonly Operation[]): Operation[] {
+  return omitOperations(operations, listSendableOperations(operations));
+}
+
+/** Appends `changes`, and removes each blocked operation whose records they all write again. */
+export function planChanges(
+  operations: readonly Operation[],
+  changes: readonly Change[],
+): QueueEdit {
+  const recordKeys = new Set(changes.flatMap(getRecordKeys));
+  const obsoleteOperations = listBlockedOperations(operations).filter(operation =>
+    getRecordKeys(operation).every(key => recordKeys.has(key)),
+  );
+  return { changes, obsoleteOperations };
 }
 
 /** Returns the consecutive creates at the start of `operations` that fit in one request. */

@@ -1,6 +1,7 @@
 import type { AuthorizedApi } from '../api/apiClient';
 import { type ApiError, isRejection } from '../api/apiError';
-import type { Operation } from '../stores/operations';
+import { getTimeZone } from '../domain/clock';
+import { omitOperations, type Operation } from '../stores/operations';
 import type { RecordStore } from '../stores/recordStore';
 import type { ServerUpdate } from '../stores/serverRecords';
 import {
@@ -16,9 +17,8 @@ function completeOperations(
   sentOperations: readonly Operation[],
   update: ServerUpdate,
 ): Promise<void> {
-  const sentSequences = new Set(sentOperations.map(({ sequence }) => sequence));
   return store.updateRecords(async (writer, { operations }) => {
-    const unsentOperations = operations.filter(({ sequence }) => !sentSequences.has(sequence));
+    const unsentOperations = omitOperations(operations, sentOperations);
     await writer.saveServerUpdate(update);
     await writer.replaceOperations(rebaseOperations(unsentOperations, update.trips ?? []));
     await writer.removeOperations(sentOperations);
@@ -83,5 +83,13 @@ export async function pushOperations(api: AuthorizedApi, store: RecordStore): Pr
       await pushOperation(api, store, operations[0]);
     }
     operations = listSendableOperations(store.getState().operations);
+  }
+}
+
+/** Bypasses the queue, because a zone that the server rejects is nothing the user can correct. */
+export async function pushTimeZone(api: AuthorizedApi, store: RecordStore): Promise<void> {
+  const timeZone = getTimeZone();
+  if (timeZone !== store.getState().server.settings.timeZone) {
+    await api.settings.updateSettings({ timeZone });
   }
 }

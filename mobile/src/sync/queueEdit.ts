@@ -1,10 +1,5 @@
-import type { Change, Operation } from '../stores/operations';
+import type { QueueEdit } from '../stores/operations';
 import type { RecordState, RecordStore } from '../stores/recordStore';
-
-export interface QueueEdit {
-  changes?: readonly Change[];
-  obsoleteOperations?: readonly Operation[];
-}
 
 /** Resolves once the edit that `planEdit` returns is in storage. */
 export type EditQueue = (planEdit: (state: RecordState) => QueueEdit) => Promise<void>;
@@ -14,11 +9,8 @@ export function createQueueEditor(store: RecordStore, onEdited: () => void): Edi
     const previousOperations = store.getState().operations;
     await store.updateRecords(async (writer, state) => {
       const { changes = [], obsoleteOperations = [] } = planEdit(state);
-      if (changes.length > 0) {
-        await writer.appendOperations(changes);
-      }
-      if (obsoleteOperations.length > 0) {
-        await writer.removeOperations(obsoleteOperations);
+      if (changes.length > 0 || obsoleteOperations.length > 0) {
+        await writer.commitEdit({ changes, obsoleteOperations });
       }
     });
     if (store.getState().operations !== previousOperations) {

@@ -7,9 +7,10 @@ import type { Settings, StateThreshold } from '../domain/settings';
 import type { AbroadPeriod } from '../domain/travelLog';
 import type { Stay } from '../domain/trip';
 import type { Change, Operation } from '../stores/operations';
+import { planChanges } from './operationQueue';
 import type { EditQueue } from './queueEdit';
 
-/** Writes every synced record other than a trip. */
+/** Writes every synced record other than a trip. A write replaces its record's failed operations. */
 export interface RecordActions {
   updateSettings(changes: Partial<Settings>): Promise<void>;
   updateThresholds(thresholds: StateThreshold[]): Promise<void>;
@@ -33,7 +34,8 @@ function planConfirmation(allDays: readonly LocationDay[], stay: Stay): Change[]
 }
 
 export function createRecordActions(editQueue: EditQueue): RecordActions {
-  const appendChanges = (changes: Change[]): Promise<void> => editQueue(() => ({ changes }));
+  const appendChanges = (changes: Change[]): Promise<void> =>
+    editQueue(({ operations }) => planChanges(operations, changes));
 
   return {
     updateSettings: settings => appendChanges([{ type: 'updateSettings', settings }]),
@@ -57,9 +59,18 @@ export function createRecordActions(editQueue: EditQueue): RecordActions {
         return isKnown ? {} : { changes: [{ type: 'saveLocationDays', locationDays: [newDay] }] };
       }),
     confirmLocationDays: stays =>
-      editQueue(({ local }) => ({
-        changes: stays.flatMap(stay => planConfirmation(local.locationDays, stay)),
+      editQueue(({ local, operations }) =>
+        planChanges(
+          operations,
+          stays.flatMap(stay => planConfirmation(local.locationDays, stay)),
+        ),
+      ),
+    discardFailedOperation: ({ sequence }) =>
+      editQueue(({ operations }) => ({
+        // After a retry the operation may be in flight.
+        obsoleteOperations: operations.filter(
+          operation => operation.sequence === sequence && operation.failure,
+        ),
       })),
-    discardFailedOperation: operation => editQueue(() => ({ obsoleteOperations: [operation] })),
   };
 }

@@ -3,7 +3,7 @@ import type { AuthorizedApi } from '../api/apiClient';
 import type { RecordStore } from '../stores/recordStore';
 import { coalesceCalls, ignoreError } from '../stores/taskQueue';
 import { pullRecords } from './pull';
-import { pushOperations } from './push';
+import { pushOperations, pushTimeZone } from './push';
 
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -42,6 +42,7 @@ export function createSyncWorker(api: AuthorizedApi, recordStore: RecordStore): 
     try {
       await pushOperations(api, recordStore);
       await pullRecords(api, recordStore);
+      await pushTimeZone(api, recordStore).catch(ignoreError);
       store.setState({ isSyncing: false, failedAttemptCount: 0 });
     } catch (error) {
       const failedAttemptCount = store.getState().failedAttemptCount + 1;

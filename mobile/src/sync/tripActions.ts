@@ -2,9 +2,10 @@ import { nanoid } from 'nanoid';
 import type { ServerTrip } from '../api/types';
 import { hasSameFields, pickTripFields, type TripFields } from '../domain/trip';
 import { type LocalTrip, UNSTORED_REVISION } from '../stores/localTrips';
-import { listTripOperations, type TripChange } from '../stores/operations';
+import { listTripOperations, type QueueEdit, type TripChange } from '../stores/operations';
 import type { RecordState } from '../stores/recordStore';
-import type { EditQueue, QueueEdit } from './queueEdit';
+import { listBlockedOperations, planChanges } from './operationQueue';
+import type { EditQueue } from './queueEdit';
 
 /** `seenTrip` is the version that the user had on screen, which may no longer be the latest. */
 export interface TripActions {
@@ -30,35 +31,39 @@ function buildOverwriteChange(trip: LocalTrip, baseRevision: number): TripChange
     : { type: 'updateTrip', tripId: trip.id, fields: pickTripFields(trip), baseRevision };
 }
 
-/** Only these can be removed safely: any other operation may be in flight. */
-function listBlockedOperations(state: RecordState, tripId: string): RecordState['operations'] {
-  const operations = listTripOperations(state.operations, tripId);
-  return operations.some(operation => operation.failure) ? operations : [];
+function isSameVersion(first: LocalTrip, second: LocalTrip): boolean {
+  return first.deleted === second.deleted && (first.deleted || hasSameFields(first, second));
 }
 
 /** The trip's own earlier save can advance its revision while the user is looking at it. */
 function findBaseRevision(state: RecordState, seenTrip: LocalTrip): number {
   const currentTrip = state.local.tripsById.get(seenTrip.id);
-  const isUnchanged =
-    currentTrip?.deleted === seenTrip.deleted && hasSameFields(currentTrip, seenTrip);
-  return isUnchanged ? currentTrip.revision : seenTrip.revision;
+  return currentTrip && isSameVersion(currentTrip, seenTrip)
+    ? currentTrip.revision
+    : seenTrip.revision;
 }
 
-function planTripWrite(
-  state: RecordState,
-  seenTrip: LocalTrip,
-  newTrip: LocalTrip,
-): Required<QueueEdit> {
-  const { id } = seenTrip;
-  const obsoleteOperations = listBlockedOperations(state, id);
-  const isQueued = state.local.tripsById.get(id)?.sync?.status === 'pending';
-  if (isQueued || state.server.trips.has(id)) {
-    return {
-      changes: [buildOverwriteChange(newTrip, findBaseRevision(state, seenTrip))],
-      obsoleteOperations,
-    };
-  }
-  return { changes: newTrip.deleted ? [] : [buildCreateChange(newTrip)], obsoleteOperations };
+/** False for a trip whose creation the server rejected. */
+function isStoredOrPending({ local, server }: RecordState, tripId: string): boolean {
+  return server.trips.has(tripId) || local.tripsById.get(tripId)?.sync?.status === 'pending';
+}
+
+function planTripSave(state: RecordState, seenTrip: LocalTrip, fields: TripFields): QueueEdit {
+  const newTrip = { ...seenTrip, ...pickTripFields(fields), deleted: false };
+  const change = isStoredOrPending(state, seenTrip.id)
+    ? buildOverwriteChange(newTrip, findBaseRevision(state, seenTrip))
+    : buildCreateChange(newTrip);
+  return planChanges(state.operations, [change]);
+}
+
+function planTripDeletion(state: RecordState, seenTrips: readonly LocalTrip[]): QueueEdit {
+  const changes = seenTrips.map(trip =>
+    buildOverwriteChange({ ...trip, deleted: true }, findBaseRevision(state, trip)),
+  );
+  return {
+    ...planChanges(state.operations, changes),
+    changes: changes.filter(({ tripId }) => isStoredOrPending(state, tripId)),
+  };
 }
 
 export function createTripActions(editQueue: EditQueue): TripActions {
@@ -73,28 +78,17 @@ export function createTripActions(editQueue: EditQueue): TripActions {
       await editQueue(() => ({ changes: trips.map(buildCreateChange) }));
       return trips;
     },
-    updateTrip: (seenTrip, fields) =>
-      editQueue(state =>
-        planTripWrite(state, seenTrip, { ...seenTrip, ...pickTripFields(fields), deleted: false }),
-      ),
-    deleteTrips: seenTrips =>
-      editQueue(state => {
-        const edits = seenTrips.map(trip => planTripWrite(state, trip, { ...trip, deleted: true }));
-        return {
-          changes: edits.flatMap(edit => edit.changes),
-          obsoleteOperations: edits.flatMap(edit => edit.obsoleteOperations),
-        };
-      }),
+    updateTrip: (seenTrip, fields) => editQueue(state => planTripSave(state, seenTrip, fields)),
+    deleteTrips: seenTrips => editQueue(state => planTripDeletion(state, seenTrips)),
     restoreTrip: seenTrip =>
-      editQueue(state =>
-        planTripWrite(state, { ...seenTrip, deleted: true }, { ...seenTrip, deleted: false }),
-      ),
+      editQueue(state => planTripSave(state, { ...seenTrip, deleted: true }, seenTrip)),
     keepLocalVersion: (seenTrip, seenServerTrip) =>
-      editQueue(state => ({
-        changes: [buildOverwriteChange(seenTrip, seenServerTrip.revision)],
-        obsoleteOperations: listBlockedOperations(state, seenTrip.id),
-      })),
+      editQueue(({ operations }) =>
+        planChanges(operations, [buildOverwriteChange(seenTrip, seenServerTrip.revision)]),
+      ),
     discardTripChanges: tripId =>
-      editQueue(state => ({ obsoleteOperations: listBlockedOperations(state, tripId) })),
+      editQueue(({ operations }) => ({
+        obsoleteOperations: listTripOperations(listBlockedOperations(operations), tripId),
+      })),
   };
 }
