@@ -1,5 +1,7 @@
 import type { User } from '../api/types';
 import { createDeviceStorage, createUserStorage } from '../stores/jsonStorage';
+import { deleteQueueCommit } from '../stores/operationStorage';
+import { deleteCursor } from '../stores/recordStorage';
 import type { Services } from './services';
 
 const CURRENT_USER_KEY = 'currentUser';
@@ -9,6 +11,8 @@ export interface AccountStorage {
   writeCurrentUser(user: User): Promise<void>;
   /** Removes everything that the device holds for the user. */
   clearDevice(userId: string): Promise<void>;
+  /** Never rejects, because each launch without a current user repeats it. */
+  clearTokensAndExports(): Promise<void>;
 }
 
 export function createAccountStorage({
@@ -17,14 +21,23 @@ export function createAccountStorage({
   fileSharing,
 }: Services): AccountStorage {
   const deviceStorage = createDeviceStorage(storage);
+
+  async function clearTokensAndExports(): Promise<void> {
+    await Promise.allSettled([secureStorage.clearSecret(), fileSharing.deleteSharedFiles()]);
+  }
+
   return {
     readCurrentUser: () => deviceStorage.readItem<User>(CURRENT_USER_KEY),
     writeCurrentUser: user => deviceStorage.writeItems([[CURRENT_USER_KEY, user]]),
     async clearDevice(userId) {
-      await createUserStorage(storage, userId).removeAllItems();
+      const userStorage = createUserStorage(storage, userId);
+      // An interrupted removal must leave neither part of a queue nor a cursor past missing trips.
+      await deleteCursor(userStorage);
+      await deleteQueueCommit(userStorage);
+      await userStorage.removeAllItems();
       await deviceStorage.removeItems([CURRENT_USER_KEY]);
-      // Tokens without a current user are unusable, and the next launch clears them.
-      await Promise.allSettled([secureStorage.clearSecret(), fileSharing.deleteSharedFiles()]);
+      await clearTokensAndExports();
     },
+    clearTokensAndExports,
   };
 }

@@ -25,8 +25,13 @@ export function createAppRuntime(services: Services): AppRuntime {
   const deviceStore = createStore<DeviceState>(() => ({ isOnline: true, pendingLink: null }));
   let subscriptions: Unsubscribe[] = [];
 
-  function refreshUser(): void {
-    auth.getSession()?.api.account.getAccount().then(auth.saveUser).catch(ignoreError);
+  async function refreshUser(): Promise<void> {
+    const session = auth.getSession();
+    const user = await session?.api.account.getAccount().catch(ignoreError);
+    // A profile that was saved during the request is newer than the response.
+    if (user && auth.getSession() === session) {
+      await auth.saveUser(user);
+    }
   }
 
   function handleForeground(): void {

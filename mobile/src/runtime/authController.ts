@@ -19,6 +19,8 @@ export type AuthState =
   | { status: 'signedOut'; reason?: RevocationReason; email?: string }
   | { status: 'signedIn'; session: UserSession };
 
+type Transition = (state: AuthState) => Promise<AuthState>;
+
 export interface AuthController {
   store: StoreApi<AuthState>;
   getSession(): UserSession | null;
@@ -44,20 +46,22 @@ export function createAuthController(services: Services): AuthController {
     return state.status === 'signedIn' ? state.session : null;
   }
 
-  /** Transitions run one at a time and use only the device, so any error is a storage error. */
-  function runTransition(getNextState: (state: AuthState) => Promise<AuthState>): Promise<void> {
-    return runExclusive(async () => {
-      try {
-        store.setState(await getNextState(store.getState()), true);
-      } catch {
-        await getSession()?.stop();
-        store.setState({ status: 'storageError' }, true);
-      }
-    });
+  /** A transition uses only the device, so any error is a storage error. */
+  async function applyTransition(getNextState: Transition): Promise<void> {
+    try {
+      store.setState(await getNextState(store.getState()), true);
+    } catch {
+      await getSession()?.stop();
+      store.setState({ status: 'storageError' }, true);
+    }
+  }
+
+  function runTransition(getNextState: Transition): Promise<void> {
+    return runExclusive(() => applyTransition(getNextState));
   }
 
   async function openSession(user: User): Promise<AuthState> {
-    const session = await loadUserSession(services, user, endSession);
+    const session = await loadUserSession(services, user, reason => endSession(user, reason));
     session.traveler?.resume();
     return { status: 'signedIn', session };
   }
@@ -71,16 +75,16 @@ export function createAuthController(services: Services): AuthController {
     return { status: 'signedOut', reason: 'expired', email: user.email };
   }
 
-  function endSession(reason?: RevocationReason): Promise<void> {
+  function endSession(user: User, reason?: RevocationReason): Promise<void> {
     return runTransition(async state => {
-      if (state.status !== 'signedIn') {
+      if (state.status !== 'signedIn' || state.session.user.id !== user.id) {
         return state;
       }
       await state.session.stop();
       if (reason === 'expired') {
         return expireSession(state.session);
       }
-      await accountStorage.clearDevice(state.session.user.id);
+      await accountStorage.clearDevice(user.id);
       return { status: 'signedOut', reason };
     });
   }
@@ -89,7 +93,7 @@ export function createAuthController(services: Services): AuthController {
     const user = await accountStorage.readCurrentUser();
     if (!user) {
       // On iOS a keychain item survives a reinstall.
-      await secureStorage.clearSecret().catch(ignoreError);
+      await accountStorage.clearTokensAndExports();
       return { status: 'signedOut' };
     }
     // An unreadable keychain is not a sign-out: each request reads it again.
@@ -99,12 +103,18 @@ export function createAuthController(services: Services): AuthController {
       : openSession(user);
   }
 
-  async function completeSignIn({ user, ...tokens }: Schemas['SignInResponse']): Promise<void> {
-    await runExclusive(async () => {
+  function completeSignIn({ user, ...tokens }: Schemas['SignInResponse']): Promise<void> {
+    return runExclusive(async () => {
+      // Two open sessions would overwrite each other's tokens and queued operations.
+      const previousSession = getSession();
+      if (previousSession) {
+        await previousSession.stop();
+        store.setState({ status: 'signedOut' }, true);
+      }
       await writeTokens(secureStorage, { userId: user.id, ...tokens });
       await accountStorage.writeCurrentUser(user);
+      await applyTransition(() => openSession(user));
     });
-    await runTransition(() => openSession(user));
   }
 
   return {
@@ -118,16 +128,21 @@ export function createAuthController(services: Services): AuthController {
     signIn: async request => completeSignIn(await api.auth.signIn(request)),
     async signOut() {
       const session = getSession();
-      const tokens =
-        session && (await readTokens(secureStorage, session.user.id).catch(() => null));
-      await endSession();
+      if (!session) {
+        return;
+      }
+      const tokens = await readTokens(secureStorage, session.user.id).catch(() => null);
+      await endSession(session.user);
       if (tokens) {
         api.auth.signOut({ refreshToken: tokens.refreshToken }).catch(ignoreError);
       }
     },
     async deleteAccount() {
-      await getSession()?.api.account.deleteAccount();
-      await endSession('accountDeleted');
+      const session = getSession();
+      if (session) {
+        await session.api.account.deleteAccount();
+        await endSession(session.user, 'accountDeleted');
+      }
     },
     saveUser: user =>
       runTransition(async state => {

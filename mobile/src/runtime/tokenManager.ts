@@ -9,8 +9,8 @@ export type RevocationReason = 'expired' | 'accountDeleted';
 
 export interface TokenManager {
   runWithAccessToken: RunWithAccessToken;
-  /** Makes every later request fail, and keeps a late refresh out of the keychain. */
-  stop(): void;
+  /** Makes every later request fail, and resolves after the last keychain write. */
+  stop(): Promise<void>;
 }
 
 function createSignedOutError(): ApiError {
@@ -46,13 +46,15 @@ export function createTokenManager(
     });
   }
 
-  async function saveTokens(tokens: StoredTokens): Promise<StoredTokens> {
-    if (isStopped) {
-      throw createSignedOutError();
-    }
-    await writeTokens(secureStorage, tokens);
-    cachedTokens = tokens;
-    return tokens;
+  function saveTokens(tokens: StoredTokens): Promise<StoredTokens> {
+    return runExclusive(async () => {
+      if (isStopped) {
+        throw createSignedOutError();
+      }
+      await writeTokens(secureStorage, tokens);
+      cachedTokens = tokens;
+      return tokens;
+    });
   }
 
   async function refreshTokens(rejectedAccessToken: string): Promise<StoredTokens> {
@@ -100,6 +102,7 @@ export function createTokenManager(
       }),
     stop() {
       isStopped = true;
+      return runExclusive(() => Promise.resolve());
     },
   };
 }

@@ -28,8 +28,7 @@ export async function loadUserSession(
     api,
     traveler,
     async stop() {
-      tokenManager.stop();
-      await traveler?.stop();
+      await Promise.all([tokenManager.stop(), traveler?.stop()]);
     },
   };
 }
