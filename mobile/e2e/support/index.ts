@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './api';
 export * from './app';
 export * from './auth';
+export * from './clients';
 export * from './dashboard';
 export * from './dates';
 export * from './device';
