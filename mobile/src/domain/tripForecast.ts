@@ -3,7 +3,7 @@ import { formatDateRange } from './dateFormat';
 import { hasOverlap, listYears } from './dateRange';
 import type { ResidencyStatus } from './residencyStatus';
 import { getStateProgress, type StateProgress } from './stateProgress';
-import { STATE_NAMES, type StateCode } from './states';
+import { STATE_NAMES } from './states';
 import { summarizeState } from './stateSummary';
 import { formatCount } from './text';
 import type { TravelLog } from './travelLog';
