@@ -26,8 +26,12 @@ import type { DraftProps } from './useImportFlow';
 
 const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
 
+function countDuplicates({ duplicateTrips, duplicateAbroadPeriods }: ImportPlan): number {
+  return duplicateTrips.length + duplicateAbroadPeriods.length;
+}
+
 function listStats(plan: ImportPlan, errorCount: number): Stat[] {
-  const duplicateCount = plan.duplicateTrips.length + plan.duplicateAbroadPeriods.length;
+  const duplicateCount = countDuplicates(plan);
   return [
     { value: formatInteger(countAdditions(plan)), label: 'to add' },
     {
@@ -61,8 +65,8 @@ export function PreviewStep({ draft, flow }: DraftProps): ReactElement {
       )}
       <PreviewOptions draft={draft} flow={flow} />
       <StatRow stats={listStats(plan, errorCount)} />
-      {!hasAdditions && errorCount === 0 && (
-        <Banner tone="info" icon={CopyCheck} message="You already have everything in this file." />
+      {!hasAdditions && countDuplicates(plan) > 0 && (
+        <Banner tone="info" icon={CopyCheck} message="Nothing new to add. You already have these trips." />
       )}
       {!parsed.hasPurposeColumn && plan.tripsToAdd.length > 0 && (
         <Field label="Purpose" hint="The file doesn't say, so this applies to every new trip.">
