@@ -1,11 +1,14 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { sizes, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Title } from '../Title';
+
+// Fits "Massachusetts" on one line, and leaves room for Back and one action on a 375 dp screen.
+const MAX_INLINE_TITLE_WIDTH = 197;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,11 +25,13 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  const maxWidth = onBack && actions && !isCompact ? MAX_INLINE_TITLE_WIDTH * fontScale : undefined;
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
         {onBack && <IconButton icon={ArrowLeft} accessibilityLabel="Back" onPress={onBack} />}
-        <View style={styles.titles}>
+        <View style={[styles.titles, { maxWidth }]}>
           <Title text={title} variant={isCompact ? 'figure' : 'title'} numberOfLines={2} />
           {subtitle !== undefined && (
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
