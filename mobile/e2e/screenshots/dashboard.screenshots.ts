@@ -2,11 +2,13 @@ import { addDays } from '../../src/domain/calendarDate';
 import { STATE_CODES } from '../../src/domain/states';
 import { buildTripOfLength } from '../../test/builders';
 import {
+  addTrip,
   createConsultant,
   createTraveler,
   getStateRow,
   getThresholdCard,
   openDashboardInSeptember,
+  openTab,
   seedAbroadPeriod,
   seedDetectedStay,
   seedSettings,
@@ -33,6 +35,18 @@ test('first sync failed', async ({ page }) => {
   await page.getByText("Couldn't load your trips").waitFor();
 
   await captureState(page, 'dashboard-first-sync-failed');
+});
+
+test('a trip saved before the first sync', async ({ page }) => {
+  await page.route(TRIP_PULL_URL, route => route.abort());
+  await openDashboardInSeptember(page, await createTraveler());
+  await addTrip(page, buildTripOfLength('MA', 5, '2026-09-14'));
+  await openTab(page, 'Dashboard');
+  await page.getByText('Counts may be too low').waitFor();
+
+  await captureState(page, 'dashboard-incomplete');
+  await getThresholdCard(page).click();
+  await captureState(page, 'state-detail-incomplete');
 });
 
 test('no trips yet', async ({ page }) => {

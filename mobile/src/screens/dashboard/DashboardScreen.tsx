@@ -14,6 +14,7 @@ import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler'
 import { DetectedDaysBanner } from '../detectedDays/DetectedDaysBanner';
 import type { TabScreenProps } from '../routes';
 import { TrackingStoppedBanner } from '../tracking/TrackingStoppedBanner';
+import { FailedChangesBanner } from '../trips/FailedChangesBanner';
 import { EmptyDashboard } from './EmptyDashboard';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
@@ -49,6 +50,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
           <AddTripButton onPress={openTripEditor} />
         </>
       }>
+      <FailedChangesBanner />
       <TrackingStoppedBanner />
       <DetectedDaysBanner />
       {isLoading ? (
