@@ -50,7 +50,7 @@ test('keeps offering the dates that the saved trip does not cover', async ({ pag
   await saveTrip(page);
   await openTab(page, 'Dashboard');
 
-  await expect(getDetectedDaysBanner(page)).toContainText('Colorado, Mar 9 – 10');
+  await expect(getDetectedDaysBanner(page)).toContainText('Mar 9 – 10 not logged');
 });
 
 test('extends the trip beside a stay', async ({ page }) => {
@@ -81,7 +81,7 @@ test('keeps the days when a dismissal is canceled', async ({ page }) => {
   await getButton(page, 'Dismiss').click();
   await getButton(page, 'Cancel').click();
 
-  await expect(getDetectedDaysBanner(page)).toContainText('3 days not logged');
+  await expect(getDetectedDaysBanner(page)).toContainText('Mar 8 – 10 not logged');
 });
 
 test('dismisses only the stay on the banner, for good', async ({ page }) => {
@@ -92,7 +92,7 @@ test('dismisses only the stay on the banner, for good', async ({ page }) => {
   await page.getByText('3 days dismissed').waitFor();
   await restartApp(page);
 
-  await expect(getDetectedDaysBanner(page)).toContainText('Utah, Feb 10 – 11');
+  await expect(getDetectedDaysBanner(page)).toContainText('Utah');
   await expect(getStateRow(page, 'Colorado')).toBeHidden();
 });
 

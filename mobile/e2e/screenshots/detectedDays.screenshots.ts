@@ -9,6 +9,7 @@ import {
   openLink,
   seedDetectedStay,
   test,
+  updateDevice,
 } from '../support';
 import { captureState } from './captureState';
 
@@ -16,6 +17,7 @@ async function openDashboardWithStays(page: Page, stays: Stay[]) {
   const account = await createConsultant();
   await Promise.all(stays.map(stay => seedDetectedStay(account, stay)));
   await openDashboardInSeptember(page, account);
+  await updateDevice(page, { notificationAnswer: 'denied' });
 }
 
 test('one stay, then nothing to review', async ({ page }) => {

@@ -27,9 +27,8 @@ async function moveWhileGeocoderFails(device: TestDevice, position = {}) {
   findStateCode.mockRestore();
 }
 
-/** Omits the profile, whose timestamps can look like a coordinate. */
 function readStoredText({ phone }: TestDevice) {
-  return [...phone.storedItems].filter(([key]) => key.includes(':user:')).join();
+  return [...phone.storedItems].join();
 }
 
 describe('location days', () => {

@@ -3,10 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { countDays } from '../../domain/dateRange';
 import { countStayDays } from '../../domain/detectedStays';
 import type { TripExtension } from '../../domain/stayConfirmation';
-import { formatCount } from '../../domain/text';
 import type { Stay } from '../../domain/trip';
 import { useDetectedStays } from '../../hooks/useDetectedStays';
 import { useToday } from '../../hooks/useToday';
@@ -16,17 +14,12 @@ import type { StackNavigation } from '../routes';
 import { DismissStaysSheet } from './DismissStaysSheet';
 import { ExtendTripSheet } from './ExtendTripSheet';
 import { ReviewLink } from './ReviewLink';
-import { describeStay } from './stayText';
+import { getBannerText } from './stayText';
 import { useConfirmationPlan } from './useConfirmationPlan';
 import { useStayActions } from './useStayActions';
 
 type OpenSheet =
   { type: 'dismiss'; stays: Stay[] } | { type: 'extend'; extension: TripExtension<LocalTrip> };
-
-function getMessage(stay: Stay): string {
-  const dayCount = countDays(stay);
-  return dayCount === 1 ? 'Not logged yet' : `${formatCount(dayCount, 'day')} not logged`;
-}
 
 /** Offers the latest detected stay, and links to the others. Renders nothing when there is none. */
 export function DetectedDaysBanner(): ReactElement {
@@ -47,8 +40,7 @@ export function DetectedDaysBanner(): ReactElement {
           <Banner
             tone="info"
             icon={MapPin}
-            title={describeStay(latestStay, today)}
-            message={getMessage(latestStay)}
+            {...getBannerText(latestStay, today)}
             action={{
               label: 'Add as trip',
               onPress: () =>

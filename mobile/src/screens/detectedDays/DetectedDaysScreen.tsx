@@ -1,7 +1,7 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { countStayDays } from '../../domain/detectedStays';
@@ -10,6 +10,7 @@ import { formatCount } from '../../domain/text';
 import type { Stay } from '../../domain/trip';
 import { useDetectedStays } from '../../hooks/useDetectedStays';
 import type { LocalTrip } from '../../stores/localTrips';
+import { spacing } from '../../theme';
 import type { StackScreenProps } from '../routes';
 import { ConfirmStaysSheet } from './ConfirmStaysSheet';
 import { DismissStaysSheet } from './DismissStaysSheet';
@@ -32,20 +33,22 @@ export function DetectedDaysScreen({ navigation }: StackScreenProps<'DetectedDay
   const closeSheet = (): void => setOpenSheet(null);
 
   const footer = (
-    <Columns>
+    <View style={styles.buttons}>
       <Button
         label="Dismiss"
         accessibilityLabel="Dismiss selected days"
         variant="secondary"
         isDisabled={!hasSelection}
+        style={styles.button}
         onPress={() => setOpenSheet({ type: 'dismiss', stays: selection.selectedStays })}
       />
       <Button
         label={hasSelection ? `Confirm ${formatCount(selectedDayCount, 'day')}` : 'Confirm'}
         isDisabled={!hasSelection}
+        style={styles.button}
         onPress={() => setOpenSheet({ type: 'confirm', plan })}
       />
-    </Columns>
+    </View>
   );
 
   return (
@@ -81,3 +84,8 @@ export function DetectedDaysScreen({ navigation }: StackScreenProps<'DetectedDay
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

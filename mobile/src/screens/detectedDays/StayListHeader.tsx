@@ -24,14 +24,15 @@ export function StayListHeader({ stays, selection, today }: StayListHeaderProps)
   const records = useRecords();
   // Independent of the selection, so that the rows do not move while they are being toggled.
   const rises = useMemo(() => findStatusRises(records, stays, today), [records, stays, today]);
-  const isMilestone = rises.every(rise => rise.isHomeState);
+  const warnings = rises.filter(rise => !rise.isHomeState);
+  const warningTone = warnings.some(({ status }) => status === 'reached') ? 'danger' : 'warning';
 
   return (
     <View style={styles.header}>
       {rises.length > 0 && (
         <Banner
-          tone={isMilestone ? 'success' : 'warning'}
-          icon={isMilestone ? House : TriangleAlert}
+          tone={warnings.length > 0 ? warningTone : 'success'}
+          icon={warnings.length > 0 ? TriangleAlert : House}
           title="With every day confirmed"
           message={describeAlerts(rises)}
         />

@@ -8,10 +8,14 @@ export function formatStayDates(stay: Stay, today: CalendarDate): string {
   return isCurrentYear ? formatDateRange(stay) : formatDateRangeWithYear(stay);
 }
 
-/** "Colorado today" or "Colorado, Sep 20 – 23" */
+/** "Colorado, Sep 20 – 23" */
 export function describeStay(stay: Stay, today: CalendarDate): string {
+  return `${STATE_NAMES[stay.state]}, ${formatStayDates(stay, today)}`;
+}
+
+export function getBannerText(stay: Stay, today: CalendarDate): { title: string; message: string } {
   const stateName = STATE_NAMES[stay.state];
   return stay.startDate === today && stay.endDate === today
-    ? `${stateName} today`
-    : `${stateName}, ${formatStayDates(stay, today)}`;
+    ? { title: `${stateName} today`, message: 'Not logged yet' }
+    : { title: stateName, message: `${formatStayDates(stay, today)} not logged` };
 }

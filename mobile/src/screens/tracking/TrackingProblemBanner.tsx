@@ -27,7 +27,7 @@ export function TrackingProblemBanner({
       message: `${describeTimeout(tracking)}. Check that location is on.`,
     },
     foregroundOnly: {
-      title: 'Only while using the app',
+      title: 'Only while using',
       message: `Days can be missed. Set location to “${BACKGROUND_PERMISSION_LABEL}.”`,
     },
   }[problem];
@@ -39,7 +39,7 @@ export function TrackingProblemBanner({
       title={title}
       message={message}
       action={{
-        label: 'Settings',
+        label: 'Open settings',
         accessibilityLabel: 'Open location settings',
         onPress: location.openSystemSettings,
       }}
