@@ -21,7 +21,8 @@ export function setTimeZone(timeZone: string) {
   jest
     .spyOn(Intl, 'DateTimeFormat')
     .mockImplementation(
-      (locales, options) => new SystemDateTimeFormat(locales, { timeZone, ...options }),
+      (locales, options) =>
+        new SystemDateTimeFormat(locales, { ...options, timeZone: options?.timeZone ?? timeZone }),
     );
 }
 
