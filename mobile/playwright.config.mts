@@ -57,6 +57,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'contract', testDir: 'test/apiContract', testMatch: '*.contract.ts' },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

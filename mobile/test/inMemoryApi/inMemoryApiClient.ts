@@ -1,10 +1,6 @@
-import type { ApiClient, AuthorizedApi } from '../../src/api/apiClient';
-import { createUnreachableError } from '../../src/api/apiError';
-import { getLocationDayKey, type LocationDay } from '../../src/domain/locationDay';
-import { getThresholdDays, indexThresholds, mergeSettings } from '../../src/domain/settings';
-import { STATE_CODES } from '../../src/domain/states';
-import type { AccountRecord } from './accountRecord';
+import type { ApiClient } from '../../src/api/apiClient';
 import type { InMemoryServer } from './inMemoryServer';
+import { checkRole, rejectAsUnreachable, ROUTE_HANDLERS } from './routeHandlers';
 
 export interface ApiCall {
   name: string;
@@ -13,97 +9,6 @@ export interface ApiCall {
 
 /** Stands between a device and the server, where a test can delay or lose either message. */
 export type Transport = (call: ApiCall, handleCall: () => unknown) => Promise<unknown>;
-
-/** Routes that need mail or a second role are tested only against the real server. */
-function rejectAsUnreachable(): never {
-  throw createUnreachableError();
-}
-
-function listThresholds({ thresholds }: AccountRecord) {
-  return {
-    thresholds: STATE_CODES.map(state => ({ state, days: getThresholdDays(thresholds, state) })),
-  };
-}
-
-function upsertLocationDay({ locationDays }: AccountRecord, day: LocationDay) {
-  const storedDay = locationDays.get(getLocationDayKey(day)) ?? day;
-  const newDay = { ...storedDay, confirmed: storedDay.confirmed || day.confirmed };
-  locationDays.set(getLocationDayKey(day), newDay);
-  return newDay;
-}
-
-type Handlers<Api> = {
-  [Name in keyof Api]: Api[Name] extends (...args: infer Args) => Promise<infer Result>
-    ? (account: AccountRecord, ...args: Args) => Result
-    : never;
-};
-
-const HANDLERS: { [Resource in keyof AuthorizedApi]: Handlers<AuthorizedApi[Resource]> } = {
-  account: {
-    getAccount: account => account.user,
-    updateAccount: (account, changes) => Object.assign(account.user, changes),
-    deleteAccount(account) {
-      account.isDeleted = true;
-    },
-    changePassword: rejectAsUnreachable,
-    sendConfirmationCode: rejectAsUnreachable,
-    confirmEmail: rejectAsUnreachable,
-  },
-  trips: {
-    listChangedTrips: ({ trips }, since) => trips.listChangedTrips(since),
-    createTrip: ({ trips }, trip) => trips.createTrips([trip])[0],
-    createTrips: ({ trips }, batch) => ({ trips: trips.createTrips(batch.trips) }),
-    updateTrip: ({ trips }, tripId, update) => trips.updateTrip(tripId, update),
-    deleteTrip: ({ trips }, tripId, baseRevision) => trips.deleteTrip(tripId, baseRevision),
-  },
-  settings: {
-    getSettings: account => account.settings,
-    updateSettings(account, changes) {
-      account.settings = mergeSettings(account.settings, changes);
-      return account.settings;
-    },
-    getThresholds: listThresholds,
-    updateThresholds(account, changes) {
-      Object.assign(account.thresholds, indexThresholds(changes.thresholds));
-      return listThresholds(account);
-    },
-  },
-  locationDays: {
-    listLocationDays: account => ({ locationDays: [...account.locationDays.values()] }),
-    saveLocationDays: (account, batch) => ({
-      locationDays: batch.locationDays.map(day => upsertLocationDay(account, day)),
-    }),
-  },
-  abroadPeriods: {
-    listAbroadPeriods: account => ({ abroadPeriods: [...account.abroadPeriods.values()] }),
-    saveAbroadPeriod(account, period) {
-      account.abroadPeriods.set(period.id, period);
-      return period;
-    },
-    deleteAbroadPeriod(account, periodId) {
-      account.abroadPeriods.delete(periodId);
-    },
-  },
-  invites: {
-    listInvites: () => ({ invites: [] }),
-    createInvite: rejectAsUnreachable,
-    resendInvite: rejectAsUnreachable,
-    revokeInvite: rejectAsUnreachable,
-    acceptInvite: rejectAsUnreachable,
-    declineInvite: rejectAsUnreachable,
-  },
-  links: { listLinks: () => ({ links: [] }), removeLink: rejectAsUnreachable },
-  clients: {
-    listClients: () => ({ clients: [] }),
-    getClient: rejectAsUnreachable,
-    listClientTrips: rejectAsUnreachable,
-  },
-  exports: {
-    downloadClientCsv: rejectAsUnreachable,
-    downloadAllClientsCsv: rejectAsUnreachable,
-    downloadReport: rejectAsUnreachable,
-  },
-};
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(
@@ -124,6 +29,14 @@ export function createInMemoryApiClient(
     return transport({ name, args }, () => copyAsJson(handleCall(...copyAsJson(args))));
   }
 
+  function authorizeHandler(handler, resource, accessToken) {
+    return (...args) => {
+      const account = server.authenticateRequest(accessToken);
+      checkRole(account, resource);
+      return handler(account, ...args);
+    };
+  }
+
   const authHandlers = {
     signUp: body => server.signUp(body),
     signIn: body => server.signIn(body),
@@ -135,16 +48,16 @@ export function createInMemoryApiClient(
 
   return {
     auth: mapValues(authHandlers, (handler, name) => body => sendCall(name, [body], handler)),
-    createAuthorizedApi(runWithAccessToken) {
-      const authorizeHandler =
-        (handler, name) =>
-        (...args) =>
-          runWithAccessToken(accessToken =>
-            sendCall(name, args, (...sentArgs) =>
-              handler(server.authenticateRequest(accessToken), ...sentArgs),
-            ),
-          );
-      return mapValues(HANDLERS, handlers => mapValues(handlers, authorizeHandler));
-    },
+    createAuthorizedApi: runWithAccessToken =>
+      mapValues(ROUTE_HANDLERS, (handlers, resource) =>
+        mapValues(
+          handlers,
+          (handler, name) =>
+            (...args) =>
+              runWithAccessToken(accessToken =>
+                sendCall(name, args, authorizeHandler(handler, resource, accessToken)),
+              ),
+        ),
+      ),
   };
 }

@@ -6,8 +6,13 @@ import { type AccountRecord, createAccountRecord } from './accountRecord';
 interface RefreshSession {
   account: AccountRecord;
   isRevoked: boolean;
-  currentRefreshToken?: string;
+  /** A retried refresh adds a token, because its response can overtake the first one. */
+  unusedRefreshTokens: string[];
   lastRefresh?: Schemas['RefreshRequest'];
+}
+
+function normalizeEmail(email: string) {
+  return email.trim().toLowerCase();
 }
 
 function createInvalidTokenError() {
@@ -35,7 +40,9 @@ export class InMemoryServer {
   private expiredAccessTokens = new Set<string>();
 
   findAccount(email: string) {
-    return this.accounts.find(account => account.user.email === email && !account.isDeleted);
+    return this.accounts.find(
+      account => account.user.email === normalizeEmail(email) && !account.isDeleted,
+    );
   }
 
   signUp(request: Schemas['SignUpRequest']) {
@@ -43,7 +50,7 @@ export class InMemoryServer {
       const message = 'This address already has an account.';
       throw new ApiError(409, { code: 'email_taken', message, fields: { email: message } });
     }
-    this.accounts.push(createAccountRecord(request));
+    this.accounts.push(createAccountRecord({ ...request, email: normalizeEmail(request.email) }));
     return this.signIn(request);
   }
 
@@ -52,7 +59,10 @@ export class InMemoryServer {
     if (!account || account.password !== password) {
       throw new ApiError(401, { code: 'invalid_credentials', message: 'Wrong email or password.' });
     }
-    return { ...this.issueTokens({ account, isRevoked: false }), user: account.user };
+    return {
+      ...this.issueTokens({ account, isRevoked: false, unusedRefreshTokens: [] }),
+      user: account.user,
+    };
   }
 
   refreshTokens(request: Schemas['RefreshRequest']) {
@@ -62,7 +72,9 @@ export class InMemoryServer {
       idempotencyKey &&
       idempotencyKey === session.lastRefresh?.idempotencyKey &&
       refreshToken === session.lastRefresh.refreshToken;
-    if (refreshToken !== session.currentRefreshToken && !isRetry) {
+    if (session.unusedRefreshTokens.includes(refreshToken)) {
+      session.unusedRefreshTokens = [];
+    } else if (!isRetry) {
       session.isRevoked = true;
       throw createInvalidTokenError();
     }
@@ -97,7 +109,7 @@ export class InMemoryServer {
 
   private issueTokens(session: RefreshSession) {
     const tokens = { accessToken: nanoid(), refreshToken: nanoid() };
-    session.currentRefreshToken = tokens.refreshToken;
+    session.unusedRefreshTokens.push(tokens.refreshToken);
     this.sessionsByAccessToken.set(tokens.accessToken, session);
     this.sessionsByRefreshToken.set(tokens.refreshToken, session);
     return tokens;

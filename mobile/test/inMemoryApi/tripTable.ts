@@ -1,10 +1,9 @@
 import { ApiError } from '../../src/api/apiError';
 import { MAX_BATCH_SIZE } from '../../src/api/trips';
 import type { Schemas, ServerTrip } from '../../src/api/types';
-import { addDays } from '../../src/domain/calendarDate';
-import { getToday } from '../../src/domain/clock';
 import { hasSameFields, pickTripFields, type TripFields } from '../../src/domain/trip';
 import { validateTrip } from '../../src/domain/tripValidation';
+import { checkBatchSize, checkFields, getValidationDate } from './validation';
 
 function parseFields(body: Omit<Schemas['TripCreate'], 'id'>): TripFields {
   const fields = pickTripFields({
@@ -14,11 +13,7 @@ function parseFields(body: Omit<Schemas['TripCreate'], 'id'>): TripFields {
     source: 'manual',
     ...body,
   });
-  const errors = validateTrip(fields, addDays(getToday(), 1));
-  const [message] = Object.values(errors);
-  if (message) {
-    throw new ApiError(422, { code: 'invalid_fields', message, fields: errors });
-  }
+  checkFields(validateTrip(fields, getValidationDate()));
   return fields;
 }
 
@@ -54,6 +49,7 @@ export class TripTable {
   }
 
   createTrips(bodies: Schemas['TripCreate'][]) {
+    checkBatchSize('trips', bodies);
     const newTrips = bodies.map(body => ({ id: body.id, ...parseFields(body) }));
     for (const trip of newTrips) {
       const storedTrip = this.tripsById.get(trip.id);
