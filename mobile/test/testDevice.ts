@@ -45,6 +45,34 @@ export class TestDevice {
     return this.traveler.recordStore.getState().local;
   }
 
+  get operations() {
+    return this.traveler.recordStore.getState().operations;
+  }
+
+  /** The server's records of the account that `startSignedUpDevice` creates by default. */
+  get serverAccount() {
+    return this.server.findAccount(CREDENTIALS.email);
+  }
+
+  get serverTrips() {
+    return this.serverAccount.trips.listLiveTrips();
+  }
+
+  listCalls(...callNames: string[]) {
+    return this.apiCalls.filter(({ name }) => callNames.includes(name));
+  }
+
+  /** Resolves also when the sync fails. */
+  async syncRecords() {
+    this.traveler.syncWorker.requestSync();
+    await waitUntilIdle();
+  }
+
+  async goOnline() {
+    this.phone.setOnline(true);
+    await waitUntilIdle();
+  }
+
   async restartApp() {
     await this.runtime.stop();
     this.runtime = this.createRuntime();
