@@ -44,6 +44,7 @@ const eventArbitrary = fc.record<SimulationEvent>({
     goOnline: 8,
     loseResponse: 4,
     failWrite: 4,
+    restartAppDuringWrite: 4,
     revokeSession: 1,
   }),
   stepCountAfterFault: fc.oneof(fc.constant(Infinity), fc.nat(20)),

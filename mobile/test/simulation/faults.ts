@@ -9,7 +9,7 @@ async function failNextStep(device: SimulatedDevice, kind: StepKind, error: Erro
 }
 
 async function interruptNextWrite(device: SimulatedDevice, keyMask: number) {
-  const step = await device.process.takeNextStep('write');
+  const step = await device.process.takeNextStep('multiKeyWrite');
   step?.writePartially?.(keyMask);
   return step;
 }
@@ -40,7 +40,8 @@ export const FAULTS = {
     }
   },
   failRead: device => failNextStep(device, 'read', new Error('Simulated read failure')),
-  async failWrite(device, selector) {
+  failWrite: device => failNextStep(device, 'write', new Error('Simulated write failure')),
+  async failWritePartway(device, selector) {
     const step = await interruptNextWrite(device, selector);
     step?.fail(new Error('Simulated write failure'));
   },

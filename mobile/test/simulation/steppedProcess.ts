@@ -4,7 +4,7 @@ import { type ApiCall, createInMemoryApiClient } from '../inMemoryApi/inMemoryAp
 import type { InMemoryServer } from '../inMemoryApi/inMemoryServer';
 import { waitUntilIdle } from '../testDevice';
 
-export type StepKind = 'read' | 'write' | 'request' | 'response';
+export type StepKind = 'read' | 'write' | 'multiKeyWrite' | 'request' | 'response';
 
 interface StepDetails {
   kind: StepKind;
@@ -91,7 +91,8 @@ export class SteppedProcess {
     }
 
     if (items.length > 0) {
-      await this.addStep({ kind: 'write', writePartially }, () => writeItems(items));
+      const kind = items.length > 1 ? 'multiKeyWrite' : 'write';
+      await this.addStep({ kind, writePartially }, () => writeItems(items));
     }
   }
 }
