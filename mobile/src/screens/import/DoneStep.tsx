@@ -24,7 +24,7 @@ interface DoneStepProps {
 export function DoneStep({ additions, errorCount, onChooseFile }: DoneStepProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const currentYear = getYear(useToday());
-  const message = `Added ${describeAdditions(additions)} to your records.`;
+  const message = `Added ${describeAdditions(additions)}.`;
   useAnnouncement(message);
 
   function openDashboard(): void {

@@ -6,7 +6,7 @@ import { ListCell } from '../../components/List';
 import { useScrollProps } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { formatInteger } from '../../domain/text';
-import type { ImportPlan, RowError } from '../../domain/tripImport';
+import type { ImportPlan, ParsedImport } from '../../domain/tripImport';
 import { spacing } from '../../theme';
 import { listPreviewItems, type PreviewHeading } from './previewItems';
 import { PreviewRow } from './PreviewRow';
@@ -37,11 +37,12 @@ function HeadingRow({ heading, onToggle }: HeadingRowProps): ReactElement {
 
 interface PreviewListProps {
   plan: ImportPlan;
-  errors: readonly RowError[];
+  parsed: ParsedImport;
   header: ReactElement;
 }
 
-export function PreviewList({ plan, errors, header }: PreviewListProps): ReactElement {
+export function PreviewList({ plan, parsed, header }: PreviewListProps): ReactElement {
+  const { errors, hasPurposeColumn } = parsed;
   const scrollProps = useScrollProps();
   const [expandedTitles, setExpandedTitles] = useState<readonly string[]>([]);
   const items = useMemo(
@@ -67,7 +68,7 @@ export function PreviewList({ plan, errors, header }: PreviewListProps): ReactEl
           <HeadingRow heading={item} onToggle={() => toggleSection(item)} />
         ) : (
           <ListCell isFirst={item.isFirst} isLast={item.isLast}>
-            <PreviewRow entry={item.entry} />
+            <PreviewRow entry={item.entry} showsPurpose={hasPurposeColumn} />
           </ListCell>
         )
       }

@@ -48,13 +48,22 @@ function DayCountRow({
   );
 }
 
-function describeTrip(trip: TripFields): string {
-  const details = [formatCount(countDays(trip), 'day'), PURPOSE_LABELS[trip.purpose]];
-  const income = trip.incomeCents === null ? [] : [formatDollars(trip.incomeCents)];
-  return [...details, ...income].join(' · ');
+function describeTrip(trip: TripFields, showsPurpose: boolean): string {
+  return [
+    formatCount(countDays(trip), 'day'),
+    showsPurpose && PURPOSE_LABELS[trip.purpose],
+    trip.incomeCents !== null && formatDollars(trip.incomeCents),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-export function PreviewRow({ entry }: { entry: PreviewEntry }): ReactElement {
+interface PreviewRowProps {
+  entry: PreviewEntry;
+  showsPurpose: boolean;
+}
+
+export function PreviewRow({ entry, showsPurpose }: PreviewRowProps): ReactElement {
   if ('rowNumber' in entry) {
     return (
       <ListRow
@@ -74,7 +83,7 @@ export function PreviewRow({ entry }: { entry: PreviewEntry }): ReactElement {
         leading={<Badge content={entry.state} tone="neutral" />}
         title={entry.city ? `${entry.city}, ${entry.state}` : STATE_NAMES[entry.state]}
         description={formatDateRangeWithYear(entry)}
-        caption={describeTrip(entry)}
+        caption={describeTrip(entry, showsPurpose)}
       />
     );
   }

@@ -66,7 +66,12 @@ export function PreviewStep({ draft, flow }: DraftProps): ReactElement {
       <PreviewOptions draft={draft} flow={flow} />
       <StatRow stats={listStats(plan, errorCount)} />
       {!hasAdditions && countDuplicates(plan) > 0 && (
-        <Banner tone="info" icon={CopyCheck} message="Nothing new to add. You already have these trips." />
+        <Banner
+          tone="info"
+          icon={CopyCheck}
+          title="Nothing new to add"
+          message="You already have these trips."
+        />
       )}
       {!parsed.hasPurposeColumn && plan.tripsToAdd.length > 0 && (
         <Field label="Purpose" hint="The file doesn't say, so this applies to every new trip.">
@@ -99,7 +104,7 @@ export function PreviewStep({ draft, flow }: DraftProps): ReactElement {
 
   return (
     <ImportLayout subtitle="Check before you import" isScrollable={false} footer={footer}>
-      <PreviewList plan={plan} errors={parsed.errors} header={header} />
+      <PreviewList plan={plan} parsed={parsed} header={header} />
     </ImportLayout>
   );
 }

@@ -65,7 +65,7 @@ export function StateStep({ draft, flow }: DraftProps): ReactElement {
       <EmptyState
         icon={MapPin}
         tone="info"
-        title="Which state were these trips in?"
+        title="Which state were you in?"
         message="The file doesn't say. If it covers more than one state, add a “State” column and choose the file again."
         action={{ label: 'Choose a state', onPress: () => setIsSheetOpen(true) }}
       />

@@ -23,7 +23,7 @@ export function StartStep({ onChooseFile }: { onChooseFile: Action }): ReactElem
       footer={<Button label="Choose a file" icon={FileUp} onPress={onChooseFile} />}>
       <EmptyState
         illustration={<SampleTable year={year} />}
-        title="Bring the log you already keep"
+        title="Bring your spreadsheet"
         message="All it needs is dates and a state, with a row for each trip or each day."
       />
       <List>

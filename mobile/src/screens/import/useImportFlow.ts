@@ -60,7 +60,7 @@ export interface DraftProps {
 
 function describeSaveError(savedAdditions: ImportAdditions): string {
   return countAdditions(savedAdditions) === 0
-    ? 'Nothing was saved. Free up some space on this phone and try again.'
+    ? 'Nothing was saved this time. Free up some space on this phone and try again.'
     : `Only ${describeAdditions(savedAdditions)} could be saved. Free up some space on this phone and import the rest. Nothing will be added twice.`;
 }
 

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Unlink from 'lucide-react-native/icons/unlink';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Link } from '../../api/types';
@@ -33,7 +33,7 @@ export function LinkRow({ link, onRemove }: LinkRowProps): ReactElement {
         <Tag label="Active" tone="success" icon={Check} />
       </View>
       <IconButton
-        icon={Unlink}
+        icon={UserRoundX}
         accessibilityLabel={`Remove link to ${displayName}`}
         variant="plain"
         color={colors.textSecondary}
