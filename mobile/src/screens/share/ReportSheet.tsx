@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { formatCount } from '../../domain/text';
 import { useFileExports } from '../../hooks/useFileExports';
-import { useIsOnline } from '../../hooks/useRuntime';
-import { useTraveler } from '../../hooks/useTraveler';
-import { countUnsyncedChanges } from '../../stores/operations';
+import { useSyncState } from '../../hooks/useSyncState';
 import { type ExportBlocker, YearExportSheet } from './YearExportSheet';
 
 interface ReportSheetProps {
@@ -13,16 +10,13 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ onReviewFailedChanges, onClose }: ReportSheetProps): ReactElement {
-  const isOnline = useIsOnline();
+  const { isOnline, rejectedChangeCount } = useSyncState();
   const { shareOwnReport } = useFileExports();
-  const failedChangeCount = useStore(useTraveler().recordStore, ({ operations }) =>
-    countUnsyncedChanges(operations.filter(({ failure }) => failure)),
-  );
 
   function findBlocker(): ExportBlocker | undefined {
-    if (failedChangeCount > 0) {
+    if (rejectedChangeCount > 0) {
       return {
-        message: `${formatCount(failedChangeCount, 'change')} couldn't be synced, so the report would be incomplete.`,
+        message: `${formatCount(rejectedChangeCount, 'change')} couldn't be synced, so the report would be incomplete.`,
         action: { label: 'Review', onPress: onReviewFailedChanges },
       };
     }

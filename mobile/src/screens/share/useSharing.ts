@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { hasErrorCode } from '../../api/apiError';
 import type { Invite, Link } from '../../api/types';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useToast';
 
@@ -42,16 +41,11 @@ export function useSharing(): Sharing {
       return { invites, links };
     },
   });
+  useRefetchOnFocus(refetch);
 
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
-
-  // A refusal also reloads the lists: it usually means that they are out of date.
   const refreshLists = (): Promise<unknown> => refetch();
 
+  // A refused request also reloads the lists, because it usually means that they are stale.
   return {
     lists: data,
     hasLoadError: isError,
