@@ -11,7 +11,7 @@ import { findUnloggedRanges, listLoggedRanges } from './unloggedDays';
 export interface Gap extends DateRange {
   /** The states of the date before `startDate`, the last one entered first. */
   statesBefore: StateCode[];
-  /** The states of the date after `endDate`, the first one left first. */
+  /** The states of the date after `endDate`. */
   statesAfter: StateCode[];
 }
 
@@ -34,7 +34,7 @@ export function listGaps(
   return findUnloggedRanges(knownRanges, year, today).map(range => ({
     ...range,
     statesBefore: listRecentStates(tripsByEndDate.get(addDays(range.startDate, -1)) ?? []),
-    statesAfter: listRecentStates(tripsByStartDate.get(addDays(range.endDate, 1)) ?? []).reverse(),
+    statesAfter: listRecentStates(tripsByStartDate.get(addDays(range.endDate, 1)) ?? []),
   }));
 }
 

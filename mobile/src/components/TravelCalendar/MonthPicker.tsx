@@ -40,18 +40,14 @@ function MonthSheet({
   }
 
   return (
-    <BottomSheet
-      title="Go to month"
-      onClose={onClose}
-      searchField={
-        <Stepper
-          unit="year"
-          range={getYearRange(listedYear)}
-          allowedRange={allowedRange}
-          onStep={date => setListedYear(getYear(date))}>
-          <Text variant="heading">{listedYear}</Text>
-        </Stepper>
-      }>
+    <BottomSheet title="Go to month" onClose={onClose}>
+      <Stepper
+        unit="year"
+        range={getYearRange(listedYear)}
+        allowedRange={allowedRange}
+        onStep={date => setListedYear(getYear(date))}>
+        <Text variant="heading">{listedYear}</Text>
+      </Stepper>
       <OptionList
         options={options.filter(option => containsDate(allowedRange, option.value))}
         value={buildDate(year, month, 1)}
