@@ -104,6 +104,15 @@ test.describe('frequent traveler', () => {
   });
 });
 
+test('calendar fill all for a new traveler', async ({ page }) => {
+  await openCalendarInSeptember(page, await createTraveler());
+  await getButton(page, /^Fill all gaps/).click();
+  await page.getByRole('radio', { name: 'District of Columbia' }).click();
+  await getButton(page, 'Fill 267 days').waitFor();
+
+  await captureState(page, 'calendar-fill-all-new-traveler');
+});
+
 test('calendar with many gaps', async ({ page }) => {
   await openCalendarInSeptember(page, await createCommuter());
   await scrollToGaps(page);

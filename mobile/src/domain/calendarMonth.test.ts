@@ -27,6 +27,14 @@ test.each<[StateCode[], string]>([
   expect(formatDayStates(day)).toBe(expectedText);
 });
 
+test('lists the home state last, whatever its status', () => {
+  const day = buildFirstDay({
+    travelLog: { ...buildLogWithStates(['FL', 'NY']), homeState: 'NY' },
+  });
+
+  expect(formatDayStates(day)).toBe('FL·NY');
+});
+
 test('marks a detected state with a question mark', () => {
   const day = buildFirstDay({ detectedStays: [{ state: 'CO', ...FIRST_DAY }] });
 

@@ -17,7 +17,7 @@ export interface CalendarRecords {
 export interface CalendarDay {
   date: CalendarDate;
   trips: Trip[];
-  /** The states of `trips`, ordered by highest status and then by most days in the year. */
+  /** The states of `trips`, ordered by highest status and then by most days, the home state last. */
   states: StateSummary[];
   abroadPeriods: AbroadPeriod[];
   detectedStays: Stay[];
@@ -35,7 +35,10 @@ export function getMonthRange(year: number, month: number): DateRange {
   };
 }
 
-function compareByHighestStatus(first: StateSummary, second: StateSummary): number {
+function compareByUrgency(first: StateSummary, second: StateSummary): number {
+  if (first.isHomeState !== second.isHomeState) {
+    return first.isHomeState ? 1 : -1;
+  }
   if (first.status === second.status) {
     return 0;
   }
@@ -50,7 +53,7 @@ export function buildCalendarDays(
 ): CalendarDay[] {
   const monthRange = getMonthRange(year, month);
   const monthTrips = travelLog.trips.filter(trip => hasOverlap(trip, monthRange));
-  const summaries = summarizeStates(travelLog, year, today).sort(compareByHighestStatus);
+  const summaries = summarizeStates(travelLog, year, today).sort(compareByUrgency);
   return listDates(monthRange).map(date => {
     const isOnDate = (range: DateRange): boolean => containsDate(range, date);
     const trips = monthTrips.filter(isOnDate);

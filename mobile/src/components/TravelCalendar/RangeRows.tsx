@@ -18,7 +18,7 @@ import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH = 112;
 
 interface RangeRowProps {
   icon: LucideIcon;
@@ -61,13 +61,14 @@ interface GapRowProps {
 }
 
 export function GapRow({ gap, today, onFill }: GapRowProps): ReactElement {
-  const details = [formatCount(countDays(gap), 'day'), describeAdjacentStates(gap)];
   return (
     <RangeRow
       icon={CalendarX}
       range={gap}
       today={today}
-      description={details.filter(Boolean).join(' · ')}
+      description={
+        describeAdjacentStates(gap) ?? `${formatCount(countDays(gap), 'day')} not logged`
+      }
       action={onFill && { label: 'Fill in', onPress: () => onFill(gap) }}
     />
   );

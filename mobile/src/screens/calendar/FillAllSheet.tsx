@@ -55,10 +55,15 @@ export function FillAllSheet({ gaps, year, today, onClose }: FillAllSheetProps):
       onClose={onClose}>
       <Card accessible style={styles.forecast}>
         <View style={styles.figures}>
-          <Text variant="caption">{`${stateName} will have`}</Text>
+          <Text variant="caption">{`New total for ${year}`}</Text>
           <Text variant="figure">{`${dayCount} of ${formatCount(thresholdDays, 'day')}`}</Text>
         </View>
         <StatusTag status={status} />
+        {status !== 'safe' && (
+          <Text variant="secondary">
+            In your home state, the threshold is a milestone rather than a limit.
+          </Text>
+        )}
       </Card>
       {skippedDayCount > 0 && (
         <Banner

@@ -31,16 +31,12 @@ export function FillGapSheet({ gap, onChooseDates, onClose }: FillGapSheetProps)
     );
   }
   return (
-    <BottomSheet
-      title={title}
-      onClose={onClose}
-      footer={
-        dayCount > 1 && (
-          <Button label="Fill in only some days" variant="secondary" onPress={onChooseDates} />
-        )
-      }>
+    <BottomSheet title={title} onClose={onClose}>
       <Text variant="secondary">{`Where were you ${dayCount > 1 ? `for these ${dayCount} days` : 'on this day'}?`}</Text>
       <FillOptions gap={gap} onChooseState={() => setIsChoosingState(true)} onFilled={onClose} />
+      {dayCount > 1 && (
+        <Button label="Fill in only some days" variant="secondary" onPress={onChooseDates} />
+      )}
     </BottomSheet>
   );
 }

@@ -15,8 +15,8 @@ import { statusTones } from '../../theme';
 import { useCalendarActions } from './useCalendarActions';
 
 const REASON_LABELS: Record<SuggestionReason, string> = {
-  before: 'Trip before',
-  after: 'Trip after',
+  before: 'Previous trip',
+  after: 'Next trip',
   home: 'Home',
 };
 
@@ -33,19 +33,14 @@ export function FillOptions({ gap, onChooseState, onFilled }: FillOptionsProps):
   return (
     <List>
       {suggestions.map(({ state, reasons }) => {
-        const { dayCount, thresholdDays, status } = forecastFill(
-          records,
-          [gap],
-          state,
-          getYear(gap.startDate),
-        );
+        const { dayCount, status } = forecastFill(records, [gap], state, getYear(gap.startDate));
         return (
           <ListRow
             key={state}
             leading={<Badge content={state} tone={statusTones[status]} />}
             title={STATE_NAMES[state]}
             description={reasons.map(reason => REASON_LABELS[reason]).join(' · ')}
-            caption={`Makes ${dayCount} of ${thresholdDays} · ${STATUS_LABELS[status]}`}
+            caption={`New total ${dayCount} · ${STATUS_LABELS[status]}`}
             onPress={() => fillRanges([gap], state)}
           />
         );
