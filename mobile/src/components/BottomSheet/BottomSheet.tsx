@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
@@ -23,7 +24,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** The sheet is open for as long as it is mounted. */
+/** The sheet is open for as long as it is mounted and its screen is focused. */
 export function BottomSheet({
   title,
   onClose,
@@ -36,8 +37,13 @@ export function BottomSheet({
   const isMotionReduced = useReducedMotion();
   const registerSheet = useToastStore(state => state.registerSheet);
   const [isVisible, setIsVisible] = useState(false);
+  // A link or a notification can open another screen, which the modal would cover.
+  const isScreenFocused = useIsFocused();
 
-  useEffect(registerSheet, [registerSheet]);
+  useEffect(
+    () => (isScreenFocused ? registerSheet() : undefined),
+    [isScreenFocused, registerSheet],
+  );
   useEffect(() => {
     // iOS refuses to present a modal in the frame in which another one is dismissed.
     const frameId = requestAnimationFrame(() => setIsVisible(true));
@@ -47,7 +53,7 @@ export function BottomSheet({
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
