@@ -45,7 +45,7 @@ test.describe('email confirmation', () => {
     await submitConfirmationCode(page, await waitForMailedCode(correctedEmail, 'confirmation'));
     await getButton(page, 'Done').click();
 
-    await expect(page.getByText('Confirmed', { exact: true })).toBeVisible();
+    await expect(page.getByText('Confirmed email')).toBeVisible();
   });
 
   test("refuses a correction to another account's address", async ({ page }) => {

@@ -20,10 +20,11 @@ export function CodeSentCard({ email, message, onChangeEmail }: CodeSentCardProp
     <List>
       <ListRow
         leading={!isCompact && <Badge content={MailCheck} tone="success" />}
-        title={email}
+        title="Check your email"
         description={description}
+        caption={email}
         trailing={<Icon icon={Pencil} />}
-        accessibilityLabel={`${email}. ${description} Change address`}
+        accessibilityLabel={`Check your email. ${description} Change the address ${email}`}
         onPress={onChangeEmail}
       />
     </List>

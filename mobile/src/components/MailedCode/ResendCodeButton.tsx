@@ -9,7 +9,7 @@ export function ResendCodeButton({ onResend }: { onResend(): Promise<void> }): R
 
   async function resendCode(): Promise<void> {
     await onResend();
-    showToast({ message: 'New code sent. Check your spam folder too.' });
+    showToast({ message: 'New code sent. Check spam too.' });
   }
 
   return (

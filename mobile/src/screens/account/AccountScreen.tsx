@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -8,7 +7,6 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Tag } from '../../components/Tag';
 import { ROLE_LABELS } from '../../domain/roles';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
@@ -25,8 +23,8 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
   const closeSheet = (): void => setOpenSheet(null);
   const emailRowProps =
     user.emailVerifiedAt === null
-      ? { isDisabled: !isOnline, onPress: () => setOpenSheet('email') }
-      : { trailing: <Tag label="Confirmed" tone="success" icon={Check} /> };
+      ? { title: 'Email', isDisabled: !isOnline, onPress: () => setOpenSheet('email') }
+      : { title: 'Confirmed email' };
 
   return (
     <Screen title="Account" onBack={navigation.goBack}>
@@ -51,7 +49,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
       </Section>
       <Section label="Sign-in">
         <List>
-          <ListRow icon={Mail} title="Email" description={user.email} {...emailRowProps} />
+          <ListRow icon={Mail} description={user.email} {...emailRowProps} />
           <ListRow
             icon={KeyRound}
             title="Change password"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
@@ -13,7 +14,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAuthState } from '../../hooks/useRuntime';
 import { spacing, useTheme } from '../../theme';
 import type { StackScreenProps } from '../routes';
-import { WelcomeNotice } from './WelcomeNotice';
+import { useWelcomeNotice } from './useWelcomeNotice';
 
 const LOGO_SIZE = 36;
 const ILLUSTRATION_STATUSES = new Map<StateCode, ResidencyStatus>([
@@ -32,6 +33,8 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isCompact = useIsCompact();
+  const notice = useWelcomeNotice();
+  const hasRoomForMap = !isCompact || !notice;
   const authState = useAuthState();
   const email = authState.status === 'signedOut' ? authState.email : undefined;
 
@@ -42,9 +45,11 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
           <Logo size={LOGO_SIZE} />
           <Title text="Stayline" variant="figure" />
         </View>
-        <WelcomeNotice />
+        {notice && <Banner {...notice} />}
         <View style={[styles.introduction, isCompact && styles.textFirst]}>
-          <TileMap statuses={ILLUSTRATION_STATUSES} emptyTileColor={colors.surface} />
+          {hasRoomForMap && (
+            <TileMap statuses={ILLUSTRATION_STATUSES} emptyTileColor={colors.surface} />
+          )}
           <View style={styles.text}>
             <Title
               text={'Know your days\nin every state'}

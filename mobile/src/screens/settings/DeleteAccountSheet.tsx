@@ -10,7 +10,7 @@ import { ReconnectBanner } from '../account/ReconnectBanner';
 const TEXTS_BY_ROLE = {
   traveler: {
     message:
-      "All your trips, detected days, settings and links to tax professionals are deleted, on every device. This can't be undone.",
+      "Your account and all your trips, detected days, settings and links to tax professionals are deleted. This can't be undone.",
     exportTitle: 'Export my trips first',
     exportDescription: 'An audit can come years later.',
   },

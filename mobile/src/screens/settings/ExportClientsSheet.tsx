@@ -6,6 +6,7 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { getYear } from '../../domain/calendarDate';
+import { listClientYears } from '../../domain/clientYears';
 import { useFileExports } from '../../hooks/useFileExports';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
@@ -27,17 +28,15 @@ export function ExportClientsSheet({ onClose }: { onClose(): void }): ReactEleme
       </Text>
       <ReconnectBanner purpose="export your clients" />
       <List>
-        {[0, 1, 2, 3]
-          .map(offset => currentYear - offset)
-          .map(year => (
-            <ListRow
-              key={year}
-              title={`Export ${year}`}
-              trailing={<Icon icon={Download} />}
-              isDisabled={!isOnline}
-              onPress={() => shareAllClientsCsv(year)}
-            />
-          ))}
+        {listClientYears(currentYear).map(year => (
+          <ListRow
+            key={year}
+            title={`Export ${year}`}
+            trailing={<Icon icon={Download} />}
+            isDisabled={!isOnline}
+            onPress={() => shareAllClientsCsv(year)}
+          />
+        ))}
       </List>
     </BottomSheet>
   );

@@ -15,7 +15,8 @@ export function ProfileCard(): ReactElement {
       <ListRow
         leading={<Avatar name={displayName} />}
         title={displayName}
-        caption={`${ROLE_LABELS[role]} · ${email}`}
+        description={ROLE_LABELS[role]}
+        caption={email}
         accessibilityLabel={`Account: ${displayName}, ${ROLE_LABELS[role]}, ${email}`}
         onPress={() => navigation.navigate('Account')}
       />

@@ -1,9 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { NoStateMatch } from '../../components/StateSheet';
 import { DEFAULT_THRESHOLD_DAYS } from '../../domain/settings';
 import { STATE_CODES, type StateCode } from '../../domain/states';
 import { matchesStateQuery } from '../../domain/stateSearch';
@@ -51,14 +50,7 @@ export function ThresholdsScreen({ navigation }: StackScreenProps<'Thresholds'>)
         states={matchingStates.filter(state => !ownStates.includes(state))}
         onSelect={editThreshold}
       />
-      {matchingStates.length === 0 && (
-        <EmptyState
-          icon={SearchX}
-          title="No state matches"
-          message="Try its name or its two-letter code."
-          action={{ label: 'Show all states', variant: 'secondary', onPress: () => setQuery('') }}
-        />
-      )}
+      {matchingStates.length === 0 && <NoStateMatch />}
       {openSheet?.type === 'edit' && (
         <ThresholdSheet state={openSheet.state} onClose={closeSheet} />
       )}
