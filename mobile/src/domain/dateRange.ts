@@ -2,7 +2,6 @@ import {
   addDays,
   buildDate,
   type CalendarDate,
-  compareDates,
   countDaysBetween,
   getEarlierDate,
   getLaterDate,
@@ -43,11 +42,16 @@ export function clipRanges(ranges: readonly DateRange[], bounds: DateRange): Dat
 
 /** Returns the same dates as sorted ranges that do not overlap. Adjacent ranges stay separate. */
 export function mergeRanges(ranges: readonly DateRange[]): DateRange[] {
-  const sortedRanges = [...ranges].sort((first, second) =>
-    compareDates(first.startDate, second.startDate),
-  );
+  // A year has at most 366 start dates, and sorting strings needs no comparator calls.
+  const endDatesByStartDate = new Map<CalendarDate, CalendarDate>();
+  for (const { startDate, endDate } of ranges) {
+    if (endDate > (endDatesByStartDate.get(startDate) ?? '')) {
+      endDatesByStartDate.set(startDate, endDate);
+    }
+  }
   const mergedRanges: DateRange[] = [];
-  for (const { startDate, endDate } of sortedRanges) {
+  for (const startDate of [...endDatesByStartDate.keys()].sort()) {
+    const endDate = endDatesByStartDate.get(startDate) ?? startDate;
     const lastRange = mergedRanges.at(-1);
     if (lastRange && startDate <= lastRange.endDate) {
       lastRange.endDate = getLaterDate(lastRange.endDate, endDate);

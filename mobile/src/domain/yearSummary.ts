@@ -1,8 +1,8 @@
-import { countDistinctDays, getYearRange, sumDays } from './dateRange';
+import { countDistinctDays, getYearRange, mergeRanges, sumDays } from './dateRange';
 import { countPlannedDays, filterByYear, groupStaysByState } from './dayCounts';
 import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
 import { getStateProgress, type StateProgress, type YearQuery } from './stateProgress';
-import { findUnloggedRanges, listLoggedRanges } from './unloggedDays';
+import { findUnloggedRanges } from './unloggedDays';
 
 export interface YearSummary {
   /** Each state that has a day or a `detectedIncrease`, by highest status and then most days. */
@@ -70,14 +70,16 @@ export function summarizeYear(query: YearQuery): YearSummary {
   const { year, today } = query;
   const travelLog = { ...query.travelLog, trips: filterByYear(query.travelLog.trips, year) };
   const states = listStateProgress({ ...query, travelLog });
+  const tripRanges = mergeRanges(travelLog.trips);
+  const { abroadPeriods } = travelLog;
   return {
     states,
     closestState: states
       .filter(({ isHomeState }) => !isHomeState)
       .sort(compareByThresholdDistance)
       .at(0),
-    plannedDayCount: countPlannedDays(travelLog.trips, year, today),
-    abroadDayCount: countDistinctDays(travelLog.abroadPeriods, getYearRange(year)),
-    unloggedDayCount: sumDays(findUnloggedRanges(listLoggedRanges(travelLog), year, today)),
+    plannedDayCount: countPlannedDays(tripRanges, year, today),
+    abroadDayCount: countDistinctDays(abroadPeriods, getYearRange(year)),
+    unloggedDayCount: sumDays(findUnloggedRanges([...tripRanges, ...abroadPeriods], year, today)),
   };
 }
