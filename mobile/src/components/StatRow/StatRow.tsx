@@ -18,10 +18,14 @@ interface StatRowProps {
 
 export function StatRow({ stats, isDense = false }: StatRowProps): ReactElement {
   const { tones } = useTheme();
+  const hasPairs = stats.length % 2 === 0;
   return (
     <Card style={styles.row}>
       {stats.map(({ value, label, tone }) => (
-        <View key={label} accessible style={[styles.stat, isDense && styles.denseStat]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.stat, hasPairs && styles.pairedStat, isDense && styles.denseStat]}>
           <Text variant="figure" color={tone && tones[tone].text}>
             {value}
           </Text>
@@ -35,5 +39,6 @@ export function StatRow({ stats, isDense = false }: StatRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   stat: { flexGrow: 1, minWidth: '28%', gap: spacing.xxs },
+  pairedStat: { minWidth: '45%' },
   denseStat: { minWidth: 0 },
 });
