@@ -47,7 +47,7 @@ test('opens the calendar from the days not logged', async ({ page }) => {
 
   await page.getByRole('button', { name: '3 days not logged' }).click();
 
-  await expect(page.getByRole('heading', { name: 'September 2026' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Month: September 2026' })).toBeVisible();
 });
 
 test('treats the home state as a milestone and leaves it out of the card', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
   getThresholdCard,
   openDashboardInSeptember,
   openTab,
+  rejectNextTrip,
   seedAbroadPeriod,
   seedDetectedStay,
   seedSettings,
@@ -135,6 +136,15 @@ test.describe('a consultant', () => {
     await page.getByText('5 days over').waitFor();
 
     await captureState(page, 'dashboard-reached');
+  });
+
+  test('failed changes', async ({ page }) => {
+    await rejectNextTrip(page);
+    await addTrip(page, buildTripOfLength('CO', 3, '2026-09-22'));
+    await openTab(page, 'Dashboard');
+    await page.getByRole('button', { name: 'Review failed changes' }).waitFor();
+
+    await captureState(page, 'dashboard-failed-changes');
   });
 
   test('offline', async ({ page }) => {

@@ -12,7 +12,7 @@ test.each([
   [182, '2026-09-24', '1 day to threshold'],
   [183, '2026-09-24', 'At threshold'],
   [188, '2026-09-24', '5 days over'],
-  [158, '2027-01-01', '25 days under threshold'],
+  [158, '2027-01-01', '25 days under'],
 ])('describes %i days on %s as "%s"', (dayCount, today, expected) => {
   expect(describeRemainingDays(buildProgress(dayCount, today))).toBe(expected);
 });

@@ -23,8 +23,8 @@ function getThresholdTerm({ isHomeState }: StateProgress): string {
 export function describeRemainingDays(progress: StateProgress): string {
   const { remainingDayCount, forecast, isHomeState } = progress;
   if (remainingDayCount > 0) {
-    const preposition = forecast.type === 'yearEnded' ? 'under' : 'to';
-    return `${formatCount(remainingDayCount, 'day')} ${preposition} ${getThresholdTerm(progress)}`;
+    const suffix = forecast.type === 'yearEnded' ? 'under' : `to ${getThresholdTerm(progress)}`;
+    return `${formatCount(remainingDayCount, 'day')} ${suffix}`;
   }
   if (isHomeState) {
     return forecast.type === 'planned'
@@ -66,7 +66,7 @@ export function describeForecast(
   year: number,
   today: CalendarDate,
 ): Message {
-  const { state, thresholdDays, forecast } = progress;
+  const { state, dayCount, thresholdDays, forecast } = progress;
   const stateName = STATE_NAMES[state];
   switch (forecast.type) {
     case 'reached':
@@ -94,7 +94,7 @@ export function describeForecast(
     case 'yearEnded':
       return {
         title: `Not reached in ${year}`,
-        description: `The log ends ${describeRemainingDays(progress)}`,
+        description: `The year ended with ${formatCount(dayCount, 'day')} logged here`,
       };
   }
 }
