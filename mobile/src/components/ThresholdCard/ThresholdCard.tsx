@@ -1,5 +1,4 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -12,6 +11,7 @@ import { STATUS_LABELS } from '../../domain/residencyStatus';
 import { hasUnloggedDayRisk, type StateProgress } from '../../domain/stateProgress';
 import { spacing, statusTones } from '../../theme';
 import { Card } from '../Card';
+import { DetectedIncreaseNote } from '../DetectedIncreaseNote';
 import { InlineNote } from '../InlineNote';
 import { ProgressBar } from '../ProgressBar';
 import { StatusTag } from '../StatusTag';
@@ -71,13 +71,7 @@ export function ThresholdCard({
           <Text variant="caption">{`${dayCount} / ${thresholdDays}`}</Text>
         </View>
       </View>
-      {detectedIncrease && (
-        <InlineNote
-          tone={statusTones[detectedIncrease.status]}
-          icon={MapPin}
-          message={describeDetectedIncrease(detectedIncrease)}
-        />
-      )}
+      {detectedIncrease && <DetectedIncreaseNote increase={detectedIncrease} />}
       {unloggedWarning !== null && (
         <InlineNote tone="warning" icon={CalendarX} message={unloggedWarning} />
       )}

@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeDetectedIncrease, describeRemainingDays } from '../../domain/progressText';
@@ -9,7 +8,7 @@ import { formatCount } from '../../domain/text';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, statusTones, useTheme } from '../../theme';
 import { Badge } from '../Badge';
-import { InlineNote } from '../InlineNote';
+import { DetectedIncreaseNote } from '../DetectedIncreaseNote';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -63,13 +62,7 @@ export function StateRow({ progress, onPress }: StateRowProps): ReactElement {
           </View>
         </View>
       </View>
-      {detectedIncrease && (
-        <InlineNote
-          tone={statusTones[detectedIncrease.status]}
-          icon={MapPin}
-          message={describeDetectedIncrease(detectedIncrease)}
-        />
-      )}
+      {detectedIncrease && <DetectedIncreaseNote increase={detectedIncrease} />}
     </Touchable>
   );
 }
