@@ -31,7 +31,7 @@ test('lists the most urgent clients first, and none without trips as Safe', asyn
   await expect(getClientRows(page)).toHaveText([
     /Drew Okafor.*1 Reached/,
     /Casey Nguyen.*1 Approaching/,
-    /Blake Ito.*Nothing logged/,
+    /Blake Ito.*No trips/,
     /Avery Kim.*Safe/,
   ]);
 });

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { Text } from '../../components/Text';
@@ -45,14 +46,20 @@ export function ClientExportButtons({ client, year }: ClientExportButtonsProps):
           variant="secondary"
           isDisabled={!isOnline || csvExport.isRunning}
           onPress={reportExport.runAction}
+          style={styles.button}
         />
         <Button
           label="Export CSV"
           icon={isCompact ? undefined : Share}
           isDisabled={!isOnline || reportExport.isRunning}
           onPress={csvExport.runAction}
+          style={styles.button}
         />
       </Columns>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -14,7 +14,7 @@ import { formatCount } from '../../domain/text';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, statusTones, type Tone } from '../../theme';
 
-const NO_TRIPS_LABEL = 'Nothing logged';
+const NO_TRIPS_LABEL = 'No trips';
 const AVATAR_TONES: Record<ClientStatus, Tone> = {
   ...statusTones,
   safe: 'neutral',
@@ -62,7 +62,7 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactElement {
       <Avatar name={displayName} tone={AVATAR_TONES[status]} />
       <View style={styles.body}>
         <View style={styles.labels}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={3}>
             {displayName}
           </Text>
           <Text variant="caption">{formatCount(client.tripCount, 'trip')}</Text>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  labels: { flexBasis: '50%', flexGrow: 1, gap: spacing.xxs },
+  labels: { flexBasis: '45%', flexGrow: 1, gap: spacing.xxs },
   tags: { alignItems: 'flex-end', gap: spacing.xs },
   compactTags: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
 });
