@@ -139,6 +139,7 @@ test.describe('a consultant', () => {
   });
 
   test('failed changes', async ({ page }) => {
+    await updateDevice(page, { notificationAnswer: 'denied' });
     await rejectNextTrip(page);
     await addTrip(page, buildTripOfLength('CO', 3, '2026-09-22'));
     await openTab(page, 'Dashboard');

@@ -18,7 +18,7 @@ interface StatRowProps {
 
 export function StatRow({ stats, isDense = false }: StatRowProps): ReactElement {
   const { tones } = useTheme();
-  const hasPairs = stats.length % 2 === 0;
+  const hasPairs = !isDense && stats.length % 2 === 0;
   return (
     <Card style={styles.row}>
       {stats.map(({ value, label, tone }) => (
@@ -39,6 +39,6 @@ export function StatRow({ stats, isDense = false }: StatRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   stat: { flexGrow: 1, minWidth: '28%', gap: spacing.xxs },
-  pairedStat: { minWidth: '45%' },
+  pairedStat: { flexGrow: 0, minWidth: '47%' },
   denseStat: { minWidth: 0 },
 });
