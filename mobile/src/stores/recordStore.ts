@@ -21,6 +21,8 @@ export interface RecordWriter {
   replaceOperations(operations: readonly Operation[]): Promise<void>;
   removeOperations(operations: readonly Operation[]): Promise<void>;
   saveServerUpdate(update: ServerUpdate): Promise<void>;
+  /** A failed `saveServerUpdate` can leave storage ahead of memory. This reads it again. */
+  reloadAfterFailedUpdate(): Promise<void>;
 }
 
 export interface RecordStore extends Omit<StoreApi<RecordState>, 'setState'> {
@@ -36,6 +38,7 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
   const operationStorage = await loadOperationStorage(storage);
   let operations = await operationStorage.readOperations();
   let server = await readServerRecords(storage);
+  let hasFailedUpdate = false;
 
   const buildState = (): RecordState => ({
     server,
@@ -62,8 +65,19 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
       operations = omitOperations(operations, removedOperations);
     },
     async saveServerUpdate(update) {
-      await writeServerUpdate(storage, update);
+      try {
+        await writeServerUpdate(storage, update);
+      } catch (error) {
+        hasFailedUpdate = true;
+        throw error;
+      }
       server = mergeServerUpdate(server, update);
+    },
+    async reloadAfterFailedUpdate() {
+      if (hasFailedUpdate) {
+        server = await readServerRecords(storage);
+        hasFailedUpdate = false;
+      }
     },
   };
 

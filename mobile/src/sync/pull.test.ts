@@ -95,6 +95,21 @@ test('repeats a pull whose trips were only partly stored', async () => {
   expect(device.records.trips).toEqual(trips);
 });
 
+test('removes a deleted record that only a failed pull had stored', async () => {
+  const { device, otherDevice } = await startDevicesWithTrip();
+  const { actions } = otherDevice.traveler;
+  const [period] = await actions.addAbroadPeriods([buildTripFields()]);
+  await actions.updateSettings({ homeState: 'FL' }).then(waitUntilIdle);
+  const writeFailure = failWritesAtKey(device, 'setItems', ':settings');
+  await device.syncRecords();
+  writeFailure.mockRestore();
+  await actions.removeAbroadPeriod(period.id).then(waitUntilIdle);
+
+  await device.syncRecords();
+
+  expect([...device.phone.storedItems.keys()].join()).not.toContain(period.id);
+});
+
 test('keeps an edit that was saved while a pull was in flight', async () => {
   const device = await startDeviceWithTrip();
   const deliverResponse = delayNextResponse(device, 'listChangedTrips');

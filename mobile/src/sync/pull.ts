@@ -60,6 +60,8 @@ async function fetchServerUpdate(api: AuthorizedApi, cached: ServerRecords): Pro
 
 /** Saves the whole pull in one update, so that no screen counts from half of it. */
 export async function pullRecords(api: AuthorizedApi, store: RecordStore): Promise<void> {
+  // The update holds only what differs from memory, so memory must match storage.
+  await store.updateRecords(writer => writer.reloadAfterFailedUpdate());
   const update = await fetchServerUpdate(api, store.getState().server);
   if (!isEmptyUpdate(update)) {
     await store.updateRecords(writer => writer.saveServerUpdate(update));
