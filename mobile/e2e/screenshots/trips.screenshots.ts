@@ -19,6 +19,7 @@ import { MANHATTAN_TRIP, openSampleHistory } from './sampleHistory';
 const COLORADO_STAY = { state: 'CO', startDate: '2026-09-23', endDate: '2026-09-24' } as const;
 
 async function openConflictSheet(page: Page) {
+  await page.getByText('Trip saved').waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: 'Compare versions' }).click();
   await page.getByRole('heading', { name: 'Choose a version' }).waitFor();
 }
