@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatDateRange } from '../../domain/dateFormat';
 import { countDays } from '../../domain/dateRange';
@@ -12,6 +12,8 @@ import { Badge } from '../Badge';
 import { Text } from '../Text';
 import { getTripAnnotation, type ListedTrip } from './tripRowText';
 
+const MIN_TITLE_WIDTH = 100;
+
 export interface TripRowContentProps {
   trip: ListedTrip;
   today: CalendarDate;
@@ -21,6 +23,7 @@ export interface TripRowContentProps {
 
 export function TripRowContent({ trip, today, status }: TripRowContentProps): ReactElement {
   const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const annotation = getTripAnnotation(trip, today);
   const syncColors = {
     pending: tones.neutral.text,
@@ -32,12 +35,15 @@ export function TripRowContent({ trip, today, status }: TripRowContentProps): Re
       <Badge content={trip.state} tone={status ? statusTones[status] : 'neutral'} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={2}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {trip.city ?? STATE_NAMES[trip.state]}
           </Text>
           <Text variant="rowTitle">{formatCount(countDays(trip), 'day')}</Text>
         </View>
-        <View style={[styles.line, styles.wrappingLine]}>
+        <View style={styles.line}>
           <Text variant="caption">
             {formatDateRange(trip)} · {PURPOSE_LABELS[trip.purpose]}
           </Text>
@@ -61,7 +67,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
-  wrappingLine: { flexWrap: 'wrap' },
-  title: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

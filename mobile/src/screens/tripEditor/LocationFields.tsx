@@ -12,6 +12,7 @@ import { StatePicker } from './StatePicker';
 import type { TripForm } from './useTripForm';
 
 const MAX_RECENT_STATE_COUNT = 5;
+const MIN_STATE_FIELD_WIDTH = 152;
 
 interface LocationFieldsProps {
   control: TripForm['control'];
@@ -27,7 +28,7 @@ export function LocationFields({ control, trips }: LocationFieldsProps): ReactEl
 
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={MIN_STATE_FIELD_WIDTH}>
         <StatePicker
           value={field.value}
           recentStates={recentStates}

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import History from 'lucide-react-native/icons/history';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
@@ -76,7 +77,8 @@ export function StatePicker({
           {name}
         </Text>
         {isSelected && <Icon icon={Check} color={color} />}
-        <Text variant="caption">{recentStates.includes(state) ? `recent · ${state}` : state}</Text>
+        {recentStates.includes(state) && <Icon icon={History} size={sizes.iconSmall} />}
+        <Text variant="caption">{state}</Text>
       </View>
     );
   }
@@ -107,6 +109,7 @@ export function StatePicker({
           role: 'button',
           'aria-label': `State: ${value ? STATE_NAMES[value] : 'Choose'}`,
           maxFontSizeMultiplier: 2,
+          numberOfLines: 1,
         }}
         flatListProps={{
           role: 'radiogroup',

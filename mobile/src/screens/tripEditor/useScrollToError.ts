@@ -1,6 +1,6 @@
 import { type RefCallback, type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import type { FormState } from 'react-hook-form';
-import type { ScrollView, View } from 'react-native';
+import { Keyboard, type ScrollView, type View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { TripFormValues } from '../../domain/tripForm';
 
@@ -32,6 +32,7 @@ export function useScrollToError(
   const scrollToError = useEffectEvent(() => {
     const group = FIELD_GROUPS.find(({ fieldNames }) => fieldNames.some(name => errors[name]));
     if (group && contentRef.current) {
+      Keyboard.dismiss();
       groupViewsRef.current[group.name]?.measureLayout(contentRef.current, (_x, y) =>
         scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }),
       );

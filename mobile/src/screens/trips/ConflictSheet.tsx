@@ -16,7 +16,12 @@ import { useTheme } from '../../theme';
 function TripVersion({ trip, otherTrip }: { trip: LocalTrip; otherTrip: LocalTrip }): ReactElement {
   return trip.deleted ? (
     <List>
-      <ListRow icon={Trash} title="Deleted" description="Its days no longer count." isDestructive />
+      <ListRow
+        icon={Trash}
+        title="Deleted"
+        description="Keeping this version removes the trip."
+        isDestructive
+      />
     </List>
   ) : (
     <TripDetails trip={trip} comparedTrip={otherTrip.deleted ? undefined : otherTrip} />
