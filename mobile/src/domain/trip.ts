@@ -11,6 +11,11 @@ export const PURPOSE_LABELS: Record<TripPurpose, string> = {
   mixed: 'Mixed',
 };
 
+export const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({
+  value,
+  label: PURPOSE_LABELS[value],
+}));
+
 export type TripSource = 'manual' | 'location';
 
 /** Consecutive dates in one state: all that day counting reads from a trip. */

@@ -5,13 +5,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { countStayDays } from '../../domain/detectedStays';
 import type { ConfirmationPlan } from '../../domain/stayConfirmation';
 import { formatCount } from '../../domain/text';
-import { PURPOSE_LABELS, TRIP_PURPOSES, type TripPurpose } from '../../domain/trip';
+import { PURPOSE_OPTIONS, type TripPurpose } from '../../domain/trip';
 import { useShowToast } from '../../hooks/useToast';
 import { useTraveler } from '../../hooks/useTraveler';
 import type { LocalTrip } from '../../stores/localTrips';
 import { useStayActions } from './useStayActions';
-
-const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
 
 interface ConfirmStaysSheetProps {
   plan: ConfirmationPlan<LocalTrip>;

@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { type Stat, StatRow } from '../../components/StatRow';
 import { formatCount, formatInteger } from '../../domain/text';
-import { PURPOSE_LABELS, TRIP_PURPOSES } from '../../domain/trip';
+import { PURPOSE_OPTIONS } from '../../domain/trip';
 import {
   countAdditions,
   describeAdditions,
@@ -23,8 +23,6 @@ import { ImportLayout } from './ImportLayout';
 import { PreviewList } from './PreviewList';
 import { PreviewOptions } from './PreviewOptions';
 import type { DraftProps } from './useImportFlow';
-
-const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
 
 function countDuplicates({ duplicateTrips, duplicateAbroadPeriods }: ImportPlan): number {
   return duplicateTrips.length + duplicateAbroadPeriods.length;

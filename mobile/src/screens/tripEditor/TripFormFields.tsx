@@ -5,7 +5,7 @@ import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormTextField } from '../../components/TextField';
 import type { TravelLog } from '../../domain/travelLog';
-import { PURPOSE_LABELS, TRIP_PURPOSES } from '../../domain/trip';
+import { PURPOSE_OPTIONS } from '../../domain/trip';
 import { spacing } from '../../theme';
 import { DateFields } from './DateFields';
 import { LocationFields } from './LocationFields';
@@ -13,8 +13,6 @@ import { NotesField } from './NotesField';
 import { TripEffect } from './TripEffect';
 import { useScrollToError } from './useScrollToError';
 import type { TripForm } from './useTripForm';
-
-const PURPOSE_OPTIONS = TRIP_PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
 
 interface TripFormFieldsProps {
   form: TripForm;
