@@ -7,12 +7,12 @@ import { FormTextField } from '../../components/TextField';
 import { STATE_NAMES } from '../../domain/states';
 import type { Stay } from '../../domain/trip';
 import { listRecentStates } from '../../domain/tripHistory';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme';
 import { StatePicker } from './StatePicker';
 import type { TripForm } from './useTripForm';
 
 const MAX_RECENT_STATE_COUNT = 5;
-const MIN_STATE_FIELD_WIDTH = 152;
 
 interface LocationFieldsProps {
   control: TripForm['control'];
@@ -20,45 +20,52 @@ interface LocationFieldsProps {
 }
 
 export function LocationFields({ control, trips }: LocationFieldsProps): ReactElement {
+  const isCompact = useIsCompact();
   const { field, fieldState } = useController({ control, name: 'state' });
   const recentStates = useMemo(
     () => listRecentStates(trips).slice(0, MAX_RECENT_STATE_COUNT),
     [trips],
   );
 
+  const cityField = (
+    <FormTextField
+      control={control}
+      name="city"
+      label="City (optional)"
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
+  );
+  const recentStateButtons = field.value === null && recentStates.length > 0 && (
+    <View role="group" aria-label="Recent states" style={styles.recentStates}>
+      {recentStates.map(state => (
+        <Button
+          key={state}
+          label={STATE_NAMES[state]}
+          accessibilityLabel={`Choose ${STATE_NAMES[state]}`}
+          variant="secondary"
+          size="small"
+          onPress={() => field.onChange(state)}
+        />
+      ))}
+    </View>
+  );
+
   return (
     <>
-      <Columns minColumnWidth={MIN_STATE_FIELD_WIDTH}>
+      <Columns>
         <StatePicker
           value={field.value}
           recentStates={recentStates}
           error={fieldState.error?.message}
           onChange={field.onChange}
         />
-        <FormTextField
-          control={control}
-          name="city"
-          label="City (optional)"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
+        {!isCompact && cityField}
       </Columns>
-      {field.value === null && recentStates.length > 0 && (
-        <View role="group" aria-label="Recent states" style={styles.recentStates}>
-          {recentStates.map(state => (
-            <Button
-              key={state}
-              label={STATE_NAMES[state]}
-              accessibilityLabel={`Choose ${STATE_NAMES[state]}`}
-              variant="secondary"
-              size="small"
-              onPress={() => field.onChange(state)}
-            />
-          ))}
-        </View>
-      )}
+      {recentStateButtons}
+      {isCompact && cityField}
     </>
   );
 }
