@@ -45,10 +45,10 @@ async function saveStableScreenshot(page: Page, filePath: string) {
   return image;
 }
 
-async function findSeriousViolations(page: Page) {
+async function findSeriousViolations(page: Page, disabledAxeRules: string[]) {
   const { violations } = await new AxeBuilder({ page })
     // A phone's scroll views need no keyboard focus.
-    .disableRules('scrollable-region-focusable')
+    .disableRules(['scrollable-region-focusable', ...disabledAxeRules])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -61,7 +61,11 @@ async function findSeriousViolations(page: Page) {
  * Saves each variant as `screenshots/<variant>/<stateName>.png`, and all of them side by side as
  * `screenshots/<stateName>.png`. A serious or critical axe violation fails the test at its end.
  */
-export async function captureState(page: Page, stateName: string) {
+export async function captureState(
+  page: Page,
+  stateName: string,
+  { disabledAxeRules = [] }: { disabledAxeRules?: string[] } = {},
+) {
   const captures: Capture[] = [];
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
@@ -69,7 +73,7 @@ export async function captureState(page: Page, stateName: string) {
     const image = await saveStableScreenshot(page, filePath);
     captures.push({ label: variant.name, width: variant.viewport.width, image });
     if (AUDITED_VARIANTS.includes(variant.name)) {
-      const violations = await findSeriousViolations(page);
+      const violations = await findSeriousViolations(page, disabledAxeRules);
       expect.soft(violations, `axe violations in ${stateName} (${variant.name})`).toEqual([]);
     }
   }
