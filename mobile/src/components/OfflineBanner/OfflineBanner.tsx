@@ -8,14 +8,15 @@ import { createStyleHook, fonts, radii, spacing, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-export function OfflineBanner(): ReactElement {
+export function OfflineBanner({ hint }: { hint?: string }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const changeCount = useUnsyncedChangeCount();
-  const message =
+  const statusText =
     changeCount > 0
       ? `Offline. ${formatCount(changeCount, 'change')} will sync later.`
       : "You're offline.";
+  const message = hint === undefined ? statusText : `${statusText} ${hint}`;
   useAnnouncement(message);
 
   return (

@@ -12,6 +12,8 @@ import { useScrollProps } from './useScrollProps';
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays visible above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Says in the offline banner which of the screen's actions need a connection. */
+  offlineHint?: string;
   onRefresh?: Action;
   /** Pass false when `children` is a virtualized list, and give that list `useScrollProps()`. */
   isScrollable?: boolean;
@@ -21,6 +23,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({
   footer,
+  offlineHint,
   onRefresh,
   isScrollable = true,
   scrollViewRef,
@@ -37,7 +40,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <ScreenHeader {...headerProps} />
-        {!isOnline && <OfflineBanner />}
+        {!isOnline && <OfflineBanner hint={offlineHint} />}
       </View>
       {isScrollable ? (
         <ScrollView
