@@ -8,6 +8,7 @@ from dev.logins import DEV_LOGINS, DevLogin
 from dev.recording_mailer import RecordingMailer
 from dev.reminders import run_reminder_job
 from stayline.config import AppConfig
+from stayline.database import AppSessionFactory
 from stayline.schemas import EmailAddress, RequestSchema, ResponseSchema
 
 router = APIRouter(prefix="/dev")
@@ -40,5 +41,7 @@ async def list_logins() -> list[DevLogin]:
 
 
 @router.post("/reminders", status_code=HTTPStatus.ACCEPTED)
-async def trigger_reminder(body: ReminderRequest, request: Request, config: AppConfig) -> None:
-    await run_reminder_job(request.app.state.session_factory, config, body.email)
+async def trigger_reminder(
+    body: ReminderRequest, session_factory: AppSessionFactory, config: AppConfig
+) -> None:
+    await run_reminder_job(session_factory, config, body.email)

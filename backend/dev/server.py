@@ -24,11 +24,10 @@ from dev.environment import DevEnvironment
 from dev.logins import DEV_LOGINS
 from dev.recording_mailer import PrintingMailer
 from dev.seed.service import seed_database
-from stayline.config import Config
+from stayline.config import MIN_BCRYPT_ROUNDS, Config
 
 LOOPBACK_HOST = "127.0.0.1"
 DEV_JWT_SECRET = SecretStr("stayline-development-only-jwt-secret")
-MIN_BCRYPT_ROUNDS = 4
 
 
 def check_port_available(port: int) -> None:

@@ -3,9 +3,8 @@ import os
 
 from alembic import context
 from sqlalchemy import Connection, NullPool
-from sqlalchemy.ext.asyncio import create_async_engine
 
-from stayline.database import parse_database_url
+from stayline.database import create_engine
 from stayline.metadata import load_metadata
 
 
@@ -17,7 +16,7 @@ def run_migrations(connection: Connection) -> None:
 
 async def main() -> None:
     database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-    engine = create_async_engine(parse_database_url(database_url), poolclass=NullPool)
+    engine = create_engine(database_url, poolclass=NullPool)
     async with engine.connect() as connection:
         await connection.run_sync(run_migrations)
 

@@ -6,12 +6,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from stayline.config import Config
-from stayline.database import create_engine, create_session_factory
+from stayline.database import create_pooled_engine, create_session_factory
 from stayline.error_handlers import register_error_handlers
 from stayline.mail.mailer import Mailer
 from stayline.middleware import register_middleware
 from stayline.routes import api_router
-from stayline.scheduler import create_scheduler
+from stayline.scheduler import run_scheduler
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -19,15 +19,13 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 def create_app(config: Config, mailer: Mailer) -> FastAPI:
-    engine = create_engine(config)
+    engine = create_pooled_engine(config)
     session_factory = create_session_factory(engine)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(session_factory, config, mailer)
-        scheduler.start()
-        yield
-        scheduler.shutdown()
+        async with run_scheduler(session_factory, config, mailer):
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -38,6 +36,7 @@ def create_app(config: Config, mailer: Mailer) -> FastAPI:
         openapi_url=None,
     )
     app.state.config = config
+    app.state.engine = engine
     app.state.session_factory = session_factory
     register_error_handlers(app)
     register_middleware(app)

@@ -1,10 +1,13 @@
 from typing import Annotated
 
 from fastapi import Depends, Request
-from pydantic import SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+DATABASE_URL_PREFIXES = ("postgresql://", "postgres://")
 MIN_JWT_SECRET_BYTES = 32
+MIN_BCRYPT_ROUNDS = 4
+MAX_BCRYPT_ROUNDS = 31
 
 
 class Config(BaseSettings):
@@ -15,8 +18,16 @@ class Config(BaseSettings):
     database_url: str
     jwt_secret: SecretStr
     public_url: str
-    database_pool_size: int = 10
-    bcrypt_rounds: int = 12
+    # The reminder job holds one connection for its cursor while it writes on another.
+    database_pool_size: int = Field(default=10, ge=2)
+    bcrypt_rounds: int = Field(default=12, ge=MIN_BCRYPT_ROUNDS, le=MAX_BCRYPT_ROUNDS)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_scheme(cls, database_url: str) -> str:
+        if not database_url.startswith(DATABASE_URL_PREFIXES):
+            raise ValueError("DATABASE_URL must start with postgresql:// or postgres://")
+        return database_url
 
     @field_validator("jwt_secret")
     @classmethod

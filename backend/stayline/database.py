@@ -5,7 +5,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -46,19 +46,20 @@ class Model(DeclarativeBase):
     }
 
 
-def parse_database_url(database_url: str) -> URL:
-    """Return a standard postgresql:// address as a URL for the asyncpg driver."""
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
-
-
-def create_engine(config: Config) -> AsyncEngine:
+def create_engine(database_url: str, **options: object) -> AsyncEngine:
     return create_async_engine(
-        parse_database_url(config.database_url),
-        pool_size=config.database_pool_size,
-        max_overflow=0,
-        pool_pre_ping=True,
-        # Keeps trip contents, codes and token hashes out of logged exceptions.
+        "postgresql+asyncpg://",
+        # asyncpg accepts libpq parameters such as sslmode only in a URL that it parses itself.
+        connect_args={"dsn": database_url},
+        # Keeps trip contents, codes and token hashes out of exception messages.
         hide_parameters=True,
+        **options,
+    )
+
+
+def create_pooled_engine(config: Config) -> AsyncEngine:
+    return create_engine(
+        config.database_url, pool_size=config.database_pool_size, max_overflow=0, pool_pre_ping=True
     )
 
 
@@ -66,13 +67,20 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
-async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def get_session(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
     """Yield a session that rolls back on exit.
 
     Services commit explicitly. A commit after this yield could fail behind a 200 response, and
     the app would then drop the operation from its queue.
     """
-    session_factory: SessionFactory = request.app.state.session_factory
     async with session_factory() as session:
         yield session
 

@@ -1,6 +1,5 @@
 """The production entry point: `uvicorn stayline.main:app`."""
 
-import logging
 from typing import TypeVar
 from urllib.parse import urlsplit
 
@@ -10,8 +9,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from stayline.app import create_app
 from stayline.config import Config
+from stayline.log_redaction import configure_logging
 from stayline.mail.smtp_mailer import SmtpConfig, SmtpMailer
-from stayline.pages.access_log import redact_secret_paths
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -46,7 +45,5 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         raise SystemExit("\n  ".join(["Stayline cannot start:", *lines])) from None
 
 
+configure_logging()
 app = create_app(load_settings(ProductionConfig), SmtpMailer(load_settings(SmtpConfig)))
-
-logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-logging.getLogger("uvicorn.access").addFilter(redact_secret_paths)

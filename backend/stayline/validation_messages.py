@@ -1,12 +1,8 @@
 """Turns pydantic's validation errors into field messages for the user."""
 
 from collections.abc import Sequence
-from typing import get_args
 
 from pydantic_core import ErrorDetails
-from pydantic_core.core_schema import ErrorType
-
-BUILT_IN_ERROR_TYPES = frozenset(get_args(ErrorType))
 
 UNREADABLE_BODY_MESSAGE = "Stayline couldn't read what was sent. Update the app and try again."
 UNSTORABLE_CHARACTER_MESSAGE = "This contains a character that can't be saved."
@@ -37,12 +33,10 @@ def get_field_name(error: ErrorDetails) -> str:
 
 def get_field_message(error: ErrorDetails) -> str:
     error_type = error["type"]
-    if error_type == "value_error" or error_type not in BUILT_IN_ERROR_TYPES:
+    if error_type == "value_error":
         return error["msg"].removeprefix("Value error, ")
     if error_type.startswith("int_"):
         return "Enter a whole number."
-    if error_type.startswith("date_"):
-        return "Choose a date from the calendar."
     return MESSAGE_TEMPLATES.get(error_type, DEFAULT_MESSAGE).format_map(error.get("ctx", {}))
 
 

@@ -3,16 +3,17 @@ from datetime import date
 from uuid import uuid4
 
 import bcrypt
-from httpx import ASGITransport, AsyncClient
+from httpx import AsyncClient
 from sqlalchemy import update
 
 from stayline.accounts.models import Role, User
 from stayline.auth.access_tokens import encode_access_token
 from stayline.auth.models import RefreshSession
 from stayline.clock import get_utc_now
-from stayline.settings.models import Settings
+from stayline.settings.models import Settings, Threshold
 from stayline.sharing.models import Link
 from stayline.trips.models import Trip
+from tests.helpers import create_client
 
 PASSWORD = "test-password"
 PASSWORD_HASH = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(rounds=4)).decode()
@@ -41,12 +42,7 @@ async def insert_account(app, **overrides):
         session.add_all([refresh_session, Settings(owner_id=user.id)])
     config = app.state.config
     token = encode_access_token(config, user_id=user.id, refresh_session_id=refresh_session.id)
-    client = AsyncClient(
-        transport=ASGITransport(app),
-        base_url=config.public_url,
-        headers={"Authorization": f"Bearer {token}"},
-    )
-    return Account(user, client)
+    return Account(user, create_client(app, headers={"Authorization": f"Bearer {token}"}))
 
 
 async def insert_trip(session, owner, start_date="2025-03-03", end_date="2025-03-07", **overrides):
@@ -74,3 +70,16 @@ async def insert_link(session, professional, traveler, **overrides):
     session.add(link)
     await session.commit()
     return link
+
+
+async def update_settings(session, owner, **values):
+    await session.execute(update(Settings).where(Settings.owner_id == owner.user.id).values(values))
+    await session.commit()
+
+
+async def insert_thresholds(session, owner, **days_by_state):
+    session.add_all(
+        Threshold(owner_id=owner.user.id, state=state, days=days)
+        for state, days in days_by_state.items()
+    )
+    await session.commit()

@@ -1,19 +1,17 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from dev.databases import create_temporary_database
 from dev.environment import DevEnvironment
 from dev.recording_mailer import RecordingMailer
 from stayline.accounts.models import Role
-from stayline.app import create_app
 from stayline.clock import get_utc_now
 from stayline.config import Config
 from stayline.mail.outbox import deliver_pending_mail
-from stayline.metadata import load_metadata
 from tests.builders import insert_account
+from tests.helpers import TABLES, create_client, open_app
+from tests.mail.smtp_server import LocalSmtpServer
 
 PUBLIC_URL = "https://stayline.example"
-TABLES = load_metadata().sorted_tables
 
 
 @pytest.fixture(scope="session")
@@ -30,9 +28,10 @@ def mailer():
 
 
 @pytest.fixture(scope="session")
-def app(config, mailer):
+async def app(config):
     """The app without its lifespan, so no scheduled job runs unless a test calls it."""
-    return create_app(config, mailer)
+    async with open_app(config) as app:
+        yield app
 
 
 @pytest.fixture(scope="session")
@@ -74,7 +73,7 @@ def advance_clock(time_machine):
 @pytest.fixture
 def client(app):
     """A signed-out HTTP client."""
-    return AsyncClient(transport=ASGITransport(app), base_url=PUBLIC_URL)
+    return create_client(app)
 
 
 @pytest.fixture
@@ -85,3 +84,10 @@ async def traveler(app):
 @pytest.fixture
 async def professional(app):
     return await insert_account(app, role=Role.PROFESSIONAL, display_name="Alex Morgan")
+
+
+@pytest.fixture
+async def smtp_server(tmp_path):
+    server = LocalSmtpServer(tmp_path / "ca.pem")
+    yield server
+    server.listener.close()

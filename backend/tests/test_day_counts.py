@@ -1,9 +1,8 @@
 import pytest
 
 from stayline.day_counts import StateDayCount, count_days_by_state
-from tests.builders import insert_account, insert_trip
+from tests.builders import insert_account, insert_thresholds, insert_trip, update_settings
 from tests.contract_fixtures import get_case_name, insert_case_trips, load_contract_fixture
-from tests.settings_builders import insert_thresholds, update_settings
 
 
 async def count_owner_days(session, owner, year=2025):

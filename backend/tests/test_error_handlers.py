@@ -7,8 +7,9 @@ from sqlalchemy import func, select
 from dev.databases import create_temporary_database
 from stayline.app import create_app
 from stayline.database import DatabaseSession
-from tests.auth.helpers import EMAIL, create_client, get_error
+from tests.auth.helpers import EMAIL
 from tests.builders import PASSWORD
+from tests.helpers import JSON_HEADERS, create_client, get_error
 
 SERVICE_UNAVAILABLE = (503, "service_unavailable")
 VALID_BODIES = {
@@ -25,7 +26,7 @@ VALID_BODIES = {
 
 
 async def post_content(client, content, path="/auth/login"):
-    return await client.post(path, content=content, headers={"Content-Type": "application/json"})
+    return await client.post(path, content=content, headers=JSON_HEADERS)
 
 
 @pytest.mark.parametrize(

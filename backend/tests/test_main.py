@@ -2,7 +2,8 @@ import logging
 import runpy
 
 import pytest
-from httpx import ASGITransport, AsyncClient
+
+from tests.helpers import create_client
 
 
 @pytest.fixture(autouse=True)
@@ -10,7 +11,7 @@ def set_production_environment(monkeypatch, config):
     monkeypatch.setenv("DATABASE_URL", config.database_url)
     monkeypatch.setenv("JWT_SECRET", "s" * 32)
     monkeypatch.setenv("PUBLIC_URL", "https://stayline.example")
-    monkeypatch.setenv("SMTP_HOST", "smtp.stayline.example")
+    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
     monkeypatch.setenv("SMTP_FROM_ADDRESS", "mail@example.com")
 
 
@@ -32,6 +33,13 @@ def test_refuses_to_start_without_a_setting(monkeypatch, name):
     ("name", "value", "expected_message"),
     [
         ("DATABASE_URL", "", "DATABASE_URL is not set"),
+        ("DATABASE_URL", "stayline", "DATABASE_URL must start with postgresql:// or postgres://"),
+        (
+            "DATABASE_POOL_SIZE",
+            "1",
+            "DATABASE_POOL_SIZE: Input should be greater than or equal to 2",
+        ),
+        ("BCRYPT_ROUNDS", "3", "BCRYPT_ROUNDS: Input should be greater than or equal to 4"),
         ("JWT_SECRET", "short", "JWT_SECRET must be at least 32 bytes, got 5"),
         ("PUBLIC_URL", "http://a.test", "PUBLIC_URL must be an https:// URL, got 'http://a.test'"),
         ("SMTP_TLS_MODE", "none", "SMTP_TLS_MODE: Input should be 'starttls' or 'implicit'"),
@@ -49,9 +57,8 @@ def test_refuses_to_start_with_an_invalid_setting(monkeypatch, name, value, expe
 
 async def test_serves_no_dev_route():
     app = load_production_app()
-    client = AsyncClient(transport=ASGITransport(app), base_url="https://stayline.example")
 
-    response = await client.get("/dev/mail")
+    response = await create_client(app).get("/dev/mail")
 
     assert response.status_code == 404
     assert not [path for path in app.openapi()["paths"] if path.startswith("/dev")]

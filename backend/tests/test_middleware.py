@@ -1,9 +1,8 @@
 import pytest
 
 from stayline.middleware import MAX_BODY_BYTES
-from tests.auth.helpers import get_error
+from tests.helpers import JSON_HEADERS, get_error
 
-JSON_HEADERS = {"Content-Type": "application/json"}
 CHUNK = b" " * (MAX_BODY_BYTES // 2)
 
 

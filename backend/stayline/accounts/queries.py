@@ -1,32 +1,41 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.accounts.errors import EmailTakenError
 from stayline.accounts.models import User
-from stayline.auth.errors import AccountDeletedError
-from stayline.sharing.models import Link, LinkStatus
+from stayline.auth.errors import AccountDeletedError, InvalidTokenError
+
+
+def select_users_for_update(*conditions: ColumnElement[bool]) -> Select[User]:
+    # Users are locked in id order, and before any invite row, to prevent deadlocks.
+    return (
+        select(User)
+        .where(*conditions)
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
 
 
 async def find_and_lock_user(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> User | None:
     """Lock the matching row until the transaction ends, and return its current values."""
-    result = await session.scalars(
-        select(User)
-        .where(*conditions)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return result.one_or_none()
+    return (await session.scalars(select_users_for_update(*conditions))).one_or_none()
 
 
-async def lock_user(session: AsyncSession, user: User) -> None:
-    """Lock the row of user and reload its attributes, or raise AccountDeletedError."""
-    if await find_and_lock_user(session, User.id == user.id) is None:
+async def lock_users(session: AsyncSession, caller: User, *other_ids: UUID) -> None:
+    """Lock and reload the users, and raise if caller lost access after it was authenticated."""
+    authenticated_hash = caller.password_hash
+    users = await session.scalars(select_users_for_update(User.id.in_([caller.id, *other_ids])))
+    if caller not in users.all():
         raise AccountDeletedError
+    # A request that waited for the lock during a password reset must not take effect after it.
+    if caller.password_hash != authenticated_hash:
+        raise InvalidTokenError
 
 
 async def flush_unique_email(session: AsyncSession) -> None:
@@ -35,10 +44,3 @@ async def flush_unique_email(session: AsyncSession) -> None:
         await session.flush()
     except IntegrityError as error:
         raise EmailTakenError from error
-
-
-def build_active_link_filter(user_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        Link.status == LinkStatus.ACTIVE,
-        or_(Link.traveler_id == user_id, Link.professional_id == user_id),
-    )

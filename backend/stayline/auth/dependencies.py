@@ -8,6 +8,7 @@ from stayline.accounts.models import Role, User
 from stayline.auth.access_tokens import AccessTokenClaims, decode_access_token
 from stayline.auth.errors import AccountDeletedError, InvalidTokenError, WrongRoleError
 from stayline.auth.models import RefreshSession
+from stayline.auth.roles import check_role
 from stayline.config import AppConfig
 from stayline.database import DatabaseSession
 
@@ -51,14 +52,12 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_current_traveler(user: CurrentUser) -> User:
-    if user.role is not Role.TRAVELER:
-        raise WrongRoleError
+    check_role(user, Role.TRAVELER)
     return user
 
 
 async def get_current_professional(user: CurrentUser) -> User:
-    if user.role is not Role.PROFESSIONAL:
-        raise WrongRoleError
+    check_role(user, Role.PROFESSIONAL)
     return user
 
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from hmac import compare_digest
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.accounts.models import User
@@ -77,3 +78,7 @@ async def consume_code(
     if is_exhausted or mailed_code.expires_at <= get_utc_now():
         raise CodeExpiredError
     await session.delete(mailed_code)
+
+
+async def delete_codes(session: AsyncSession, locked_user: User) -> None:
+    await session.execute(delete(MailedCode).where(MailedCode.user_id == locked_user.id))

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, BackgroundTasks, Request, Response
+from fastapi import APIRouter, BackgroundTasks, Response
 
 from stayline.accounts.errors import EmailTakenError
 from stayline.auth import service
@@ -19,7 +19,7 @@ from stayline.auth.schemas import (
     TokenPair,
 )
 from stayline.config import AppConfig
-from stayline.database import DatabaseSession
+from stayline.database import AppSessionFactory, DatabaseSession
 from stayline.errors import describe_errors
 from stayline.rate_limits.dependencies import ClientAddress
 from stayline.rate_limits.errors import RateLimitedError
@@ -86,15 +86,13 @@ async def confirm_email(
 )
 async def request_password_reset(
     body: PasswordResetRequest,
-    request: Request,
     background_tasks: BackgroundTasks,
     session: DatabaseSession,
+    session_factory: AppSessionFactory,
 ) -> None:
     await service.record_reset_request(session, body.email)
     # Runs after the response, whose timing would otherwise reveal that the account exists.
-    background_tasks.add_task(
-        service.issue_reset_code, request.app.state.session_factory, body.email
-    )
+    background_tasks.add_task(service.issue_reset_code, session_factory, body.email)
 
 
 @router.post(

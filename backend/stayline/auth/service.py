@@ -1,19 +1,19 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.accounts.models import User
 from stayline.accounts.queries import (
-    build_active_link_filter,
     find_and_lock_user,
     flush_unique_email,
-    lock_user,
+    lock_users,
 )
 from stayline.accounts.schemas import UserResponse
 from stayline.auth.errors import InvalidCodeError, InvalidCredentialsError
 from stayline.auth.mailed_codes import (
     consume_code,
+    delete_codes,
     issue_code,
     issue_verification_code,
     record_code_request,
@@ -33,7 +33,7 @@ from stayline.database import SessionFactory
 from stayline.rate_limits.service import RateLimit, record_attempt
 from stayline.settings.models import DEFAULT_TIME_ZONE, Settings
 from stayline.settings.schemas import TIME_ZONE_NAMES
-from stayline.sharing.models import Link, LinkStatus
+from stayline.sharing.links import remove_all_links
 
 SIGN_UP_LIMIT = RateLimit(
     name="sign_up",
@@ -93,14 +93,14 @@ async def commit_sign_in(session: AsyncSession, config: Config, user: User) -> S
 
 
 async def request_email_verification(session: AsyncSession, user: User) -> None:
-    await lock_user(session, user)
+    await lock_users(session, user)
     if user.email_verified_at is None:
         await issue_verification_code(session, user)
     await session.commit()
 
 
 async def confirm_email(session: AsyncSession, user: User, code: str) -> None:
-    await lock_user(session, user)
+    await lock_users(session, user)
     if user.email_verified_at is None:
         await consume_code(session, user, CodePurpose.EMAIL_VERIFICATION, code)
         user.email_verified_at = get_utc_now()
@@ -131,8 +131,7 @@ async def confirm_password_reset(
     if user.email_verified_at is None:
         user.email_verified_at = get_utc_now()
         # Someone other than the owner of the address may have registered it and made the links.
-        await session.execute(
-            update(Link).where(build_active_link_filter(user.id)).values(status=LinkStatus.REMOVED)
-        )
+        await remove_all_links(session, user)
+    await delete_codes(session, user)
     await session.execute(delete(RefreshSession).where(RefreshSession.user_id == user.id))
     await session.commit()

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.abroad_periods.service import list_abroad_periods
 from stayline.accounts.models import Role, User
-from stayline.auth.errors import WrongRoleError
+from stayline.auth.roles import check_role
 from stayline.clients.access import get_client
 from stayline.clock import get_utc_now
 from stayline.day_counts import count_days_by_state, is_trip_in_year
@@ -17,11 +17,10 @@ from stayline.trips.models import Trip
 
 async def get_owner_id(session: AsyncSession, *, caller: User, client_id: UUID | None) -> UUID:
     """Return whose records to export: a traveler's own, or those of a professional's client."""
-    expected_role = Role.TRAVELER if client_id is None else Role.PROFESSIONAL
-    if caller.role is not expected_role:
-        raise WrongRoleError
     if client_id is None:
+        check_role(caller, Role.TRAVELER)
         return caller.id
+    check_role(caller, Role.PROFESSIONAL)
     client = await get_client(session, professional_id=caller.id, client_id=client_id)
     return client.id
 

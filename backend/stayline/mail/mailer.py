@@ -11,7 +11,11 @@ class Mail:
     unsubscribe_url: str | None = None
 
 
-class PermanentDeliveryError(Exception):
+class DeliveryError(Exception):
+    """The mail was not sent. The message is logged, so it must not quote the mail or address."""
+
+
+class PermanentDeliveryError(DeliveryError):
     """The mail was refused, and a retry would be refused too."""
 
 

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import Mapping
 from datetime import timedelta
@@ -8,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.clock import get_utc_now
 from stayline.database import SessionFactory
+from stayline.log_redaction import describe_error
 from stayline.mail.mailer import Mail, Mailer, PermanentDeliveryError
 from stayline.mail.models import OutboxMail
 from stayline.templating import render_template
@@ -49,9 +51,14 @@ def enqueue_mail(
     )
 
 
-async def deliver_pending_mail(session_factory: SessionFactory, mailer: Mailer) -> None:
-    """Attempt every due mail, each in its own transaction. Safe to run in several processes."""
-    while True:
+async def deliver_pending_mail(
+    session_factory: SessionFactory, mailer: Mailer, stop_event: asyncio.Event | None = None
+) -> None:
+    """Attempt each due mail in its own transaction, until none is left or stop_event is set.
+
+    Safe to run in several processes.
+    """
+    while stop_event is None or not stop_event.is_set():
         async with session_factory.begin() as session:
             outbox_mail = await claim_due_mail(session)
             if outbox_mail is None:
@@ -84,10 +91,12 @@ async def attempt_delivery(session: AsyncSession, mailer: Mailer, outbox_mail: O
     except Exception as error:
         is_expired = get_utc_now() - outbox_mail.created_at >= MAX_MAIL_AGE
         if not is_expired and not isinstance(error, PermanentDeliveryError):
-            logger.warning("Outbox mail %d will be retried: %r", outbox_mail.id, error)
+            logger.warning(
+                "Outbox mail %d will be retried: %s", outbox_mail.id, describe_error(error)
+            )
             schedule_retry(outbox_mail)
             return
-        logger.error("Outbox mail %d was dropped: %r", outbox_mail.id, error)
+        logger.error("Outbox mail %d was dropped: %s", outbox_mail.id, describe_error(error))
     await session.delete(outbox_mail)
 
 

@@ -10,7 +10,7 @@ from pydantic import EmailStr, FilePath, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from stayline.clock import get_utc_now
-from stayline.mail.mailer import Mail, PermanentDeliveryError
+from stayline.mail.mailer import DeliveryError, Mail, PermanentDeliveryError
 
 SENDER_NAME = "Stayline"
 SMTP_TIMEOUT_SECONDS = 15
@@ -70,18 +70,24 @@ class SmtpMailer:
                 tls_context=self.tls_context,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        # A refused login or sender is a configuration fault, so it is retried whatever its code.
         except aiosmtplib.SMTPRecipientsRefused as error:
-            raise_if_permanent(error.recipients[0].code)
-            raise
-        except aiosmtplib.SMTPDataError as error:
-            raise_if_permanent(error.code)
-            raise
+            raise build_refusal_error(error.recipients[0]) from None
+        except aiosmtplib.SMTPResponseException as error:
+            raise build_refusal_error(error) from None
+        except aiosmtplib.SMTPException as error:
+            raise DeliveryError(error.message) from error
 
 
-def raise_if_permanent(reply_code: int) -> None:
-    if reply_code >= MIN_PERMANENT_REPLY_CODE and reply_code != AUTHENTICATION_REQUIRED_REPLY_CODE:
-        raise PermanentDeliveryError(f"SMTP server replied with code {reply_code}")
+def build_refusal_error(reply: aiosmtplib.SMTPResponseException) -> DeliveryError:
+    """Return an error without the text of reply, which can quote the recipient's address."""
+    # A refused login or sender is a configuration fault, so it is retried whatever its code.
+    is_permanent = (
+        isinstance(reply, aiosmtplib.SMTPRecipientRefused | aiosmtplib.SMTPDataError)
+        and reply.code >= MIN_PERMANENT_REPLY_CODE
+        and reply.code != AUTHENTICATION_REQUIRED_REPLY_CODE
+    )
+    message = f"SMTP server replied with code {reply.code} ({type(reply).__name__})"
+    return PermanentDeliveryError(message) if is_permanent else DeliveryError(message)
 
 
 def build_message(mail: Mail, from_address: str) -> EmailMessage:

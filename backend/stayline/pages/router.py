@@ -68,8 +68,8 @@ async def confirm_unsubscribe(
     token: str, config: AppConfig, session: DatabaseSession
 ) -> HTMLResponse:
     """Turn weekly reminders off, for the page's form and for RFC 8058 one-click requests."""
-    user_id = decode_unsubscribe_token(config, token)
-    if user_id is None:
+    claims = decode_unsubscribe_token(config, token)
+    if claims is None:
         return render_invalid_link_page()
-    await disable_reminders(session, user_id)
+    await disable_reminders(session, claims)
     return render_page("unsubscribed")

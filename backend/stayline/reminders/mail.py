@@ -33,5 +33,5 @@ async def enqueue_reminder_mails(
                 "deep_link": NEW_TRIP_DEEP_LINK,
                 "page_url": config.public_url + NEW_TRIP_PAGE_PATH,
             },
-            unsubscribe_url=build_unsubscribe_url(config, user.id),
+            unsubscribe_url=build_unsubscribe_url(config, user),
         )

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, update
+from sqlalchemy import ColumnElement, Select, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -38,6 +38,11 @@ async def find_active_link(
     return (await session.scalars(query)).one_or_none()
 
 
+async def has_active_link(session: AsyncSession, user: User) -> bool:
+    query = select(exists().where(is_link_of(user), Link.status == LinkStatus.ACTIVE))
+    return (await session.scalars(query)).one()
+
+
 async def is_client_limit_reached(session: AsyncSession, professional_id: UUID) -> bool:
     query = select(func.count()).where(
         Link.professional_id == professional_id, Link.status == LinkStatus.ACTIVE
@@ -55,3 +60,8 @@ async def remove_link(session: AsyncSession, user: User, link_id: UUID) -> None:
     if removed_id is None:
         raise LinkNotFoundError
     await session.commit()
+
+
+async def remove_all_links(session: AsyncSession, user: User) -> None:
+    """Remove the links of user on either side. The caller commits."""
+    await session.execute(update(Link).where(is_link_of(user)).values(status=LinkStatus.REMOVED))

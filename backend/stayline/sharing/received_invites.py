@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from stayline.accounts.models import Role, User
+from stayline.accounts.queries import lock_users
+from stayline.auth.roles import check_role
 from stayline.clock import get_utc_now
 from stayline.rate_limits.service import RateLimit, check_rate_limit, record_attempt
 from stayline.sharing.errors import (
@@ -20,7 +22,6 @@ from stayline.sharing.errors import (
 )
 from stayline.sharing.links import find_active_link, is_client_limit_reached
 from stayline.sharing.models import Invite, InviteStatus, Link
-from stayline.sharing.user_locks import lock_users
 
 WRONG_CODE_LIMIT = RateLimit(
     name="wrong_invite_codes",
@@ -34,6 +35,7 @@ async def accept_invite(session: AsyncSession, traveler: User, code: str) -> Lin
     invite = await get_received_invite(session, traveler, code)
     # The professional's row lock serializes the client count, and both locks exclude role changes.
     await lock_users(session, traveler, invite.professional_id)
+    check_role(traveler, Role.TRAVELER)
     invite = await lock_invite(session, invite.id)
     link = await find_active_link(
         session, professional_id=invite.professional_id, traveler_email=traveler.email
@@ -86,7 +88,7 @@ def check_invite_is_pending(invite: Invite) -> None:
         raise InviteUsedError
     if invite.status is InviteStatus.REVOKED or invite.professional.role is not Role.PROFESSIONAL:
         raise InviteRevokedError
-    if invite.status is InviteStatus.EXPIRED or invite.expires_at <= get_utc_now():
+    if invite.expires_at <= get_utc_now():
         raise InviteExpiredError
 
 

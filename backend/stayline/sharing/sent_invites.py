@@ -6,7 +6,9 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stayline.accounts.models import User
+from stayline.accounts.models import Role, User
+from stayline.accounts.queries import lock_users
+from stayline.auth.roles import check_role
 from stayline.clock import get_utc_now
 from stayline.codes import generate_code
 from stayline.config import Config
@@ -24,7 +26,6 @@ from stayline.sharing.errors import (
 from stayline.sharing.links import MAX_ACTIVE_CLIENTS, find_active_link, is_client_limit_reached
 from stayline.sharing.models import Invite, InviteStatus
 from stayline.sharing.pending_invites import select_pending_invites
-from stayline.sharing.user_locks import lock_users
 
 INVITE_LIFETIME = timedelta(days=14)
 DAILY_INVITE_LIMIT = RateLimit(
@@ -45,6 +46,7 @@ async def create_invite(
     session: AsyncSession, config: Config, professional: User, email: str
 ) -> Invite:
     await lock_users(session, professional)
+    check_role(professional, Role.PROFESSIONAL)
     await check_can_invite(session, professional, email)
     invite = Invite(professional=professional, email=email, code=generate_code())
     await send_invite(session, config, invite)
@@ -57,6 +59,7 @@ async def resend_invite(
     session: AsyncSession, config: Config, professional: User, invite_id: UUID
 ) -> Invite:
     await lock_users(session, professional)
+    check_role(professional, Role.PROFESSIONAL)
     query = select_pending_invites(professional).where(Invite.id == invite_id)
     invite = await session.scalar(query)
     if invite is None:

@@ -5,27 +5,12 @@ import pytest
 from stayline.abroad_periods.models import AbroadPeriod
 from stayline.accounts.models import Role
 from stayline.location_days.models import LocationDay
-from stayline.metadata import load_metadata
 from stayline.reminders.models import ReminderClaim
 from stayline.settings.models import Threshold
-from tests.accounts.helpers import accept_invite, create_invite
-from tests.auth.helpers import (
-    EMAIL,
-    get_error,
-    log_in,
-    post_sign_up,
-    refresh_tokens,
-    request_reset,
-    sign_up,
-)
+from tests.auth.helpers import EMAIL, log_in, post_sign_up, refresh_tokens, request_reset, sign_up
 from tests.builders import insert_account, insert_trip
-
-
-async def get_rows_by_table(session):
-    return {
-        table.name: {repr(row._asdict()) for row in await session.execute(table.select())}
-        for table in load_metadata().sorted_tables
-    }
+from tests.helpers import get_error, get_rows_by_table
+from tests.sharing.helpers import accept_invite, create_invite
 
 
 async def populate_tables(session, account, other_account):
@@ -47,8 +32,8 @@ async def populate_tables(session, account, other_account):
 
 
 async def link_by_invite(professional, traveler):
-    invite = await create_invite(professional, traveler.user.email)
-    (await accept_invite(traveler, invite["code"])).raise_for_status()
+    invite = await create_invite(professional, traveler)
+    (await accept_invite(traveler, invite)).raise_for_status()
 
 
 @pytest.fixture
@@ -78,7 +63,7 @@ async def test_removes_exactly_the_users_rows_from_every_table(
 
 
 async def test_removes_pending_invites_to_a_confirmed_address(session, professional, traveler):
-    await create_invite(professional, traveler.user.email)
+    await create_invite(professional, traveler)
 
     await traveler.client.delete("/account")
 
@@ -107,8 +92,11 @@ async def test_leaves_no_invite_accepted_with_a_former_address(
     assert EMAIL not in str(await get_rows_by_table(session))
 
 
-async def test_keeps_pending_invites_to_an_unconfirmed_address(professional, unconfirmed_traveler):
-    await create_invite(professional, EMAIL)
+async def test_keeps_pending_invites_to_an_unconfirmed_address(
+    app, professional, unconfirmed_traveler
+):
+    await create_invite(professional, unconfirmed_traveler)
+    await link_by_invite(await insert_account(app, role=Role.PROFESSIONAL), unconfirmed_traveler)
 
     await unconfirmed_traveler.client.delete("/account")
 

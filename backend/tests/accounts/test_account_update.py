@@ -4,16 +4,10 @@ import pytest
 
 from stayline.settings.models import Settings
 from stayline.sharing.models import LinkStatus
-from tests.accounts.helpers import accept_invite, create_invite
-from tests.auth.helpers import (
-    confirm_email,
-    confirm_reset,
-    get_error,
-    get_latest_code,
-    request_reset,
-    sign_up,
-)
+from tests.auth.helpers import confirm_email, confirm_reset, get_latest_code, request_reset, sign_up
 from tests.builders import insert_link, insert_trip
+from tests.helpers import get_error
+from tests.sharing.helpers import accept_invite, create_invite
 
 CORRECTED_EMAIL = "corrected@example.com"
 
@@ -60,6 +54,14 @@ async def test_a_taken_email_changes_nothing(client, traveler):
 
     assert get_error(response) == (409, "email_taken")
     assert (await client.get("/account")).json() == user
+
+
+async def test_allows_10_attempts_a_day_to_correct_the_email(client, traveler):
+    await sign_up(client)
+
+    responses = [await update_account(client, email=traveler.user.email) for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [409] * 10 + [429]
 
 
 async def test_refuses_to_change_a_confirmed_email(traveler):
@@ -114,22 +116,22 @@ async def test_a_role_change_keeps_the_trips(session, traveler):
 
 
 async def test_a_role_change_revokes_pending_invites(professional, traveler):
-    invite = await create_invite(professional, traveler.user.email)
+    invite = await create_invite(professional, traveler)
 
     await update_account(professional.client, role="traveler")
 
-    assert get_error(await accept_invite(traveler, invite["code"])) == (410, "invite_revoked")
+    assert get_error(await accept_invite(traveler, invite)) == (410, "invite_revoked")
 
 
 @pytest.mark.parametrize("new_role", ["traveler", "professional"])
 async def test_only_one_of_a_role_change_and_an_acceptance_succeeds(
     professional, traveler, new_role
 ):
-    invite = await create_invite(professional, traveler.user.email)
+    invite = await create_invite(professional, traveler)
     account = professional if new_role == "traveler" else traveler
 
     responses = await asyncio.gather(
-        accept_invite(traveler, invite["code"]), update_account(account.client, role=new_role)
+        accept_invite(traveler, invite), update_account(account.client, role=new_role)
     )
 
     assert sorted(response.is_success for response in responses) == [False, True]

@@ -1,5 +1,6 @@
-from tests.auth.helpers import NEW_PASSWORD, get_account, get_error, log_in
+from tests.auth.helpers import NEW_PASSWORD, get_account, log_in
 from tests.builders import PASSWORD
+from tests.helpers import get_error
 
 
 async def change_password(account, current_password=PASSWORD):

@@ -2,8 +2,6 @@
 
 import re
 
-from httpx import ASGITransport, AsyncClient
-
 from stayline.codes import CODE_ALPHABET, CODE_LENGTH
 from tests.builders import PASSWORD
 
@@ -11,11 +9,6 @@ EMAIL = "sam@example.com"
 UNKNOWN_EMAIL = "nobody@example.com"
 NEW_PASSWORD = "a-new-password"
 WRONG_CODE = "00000000"
-
-
-def create_client(app, client_address="127.0.0.1"):
-    transport = ASGITransport(app, client=(client_address, 50000))
-    return AsyncClient(transport=transport, base_url=app.state.config.public_url)
 
 
 async def post_sign_up(client, **overrides):
@@ -59,7 +52,3 @@ async def confirm_reset(client, code, email=EMAIL, password=NEW_PASSWORD):
 
 def get_latest_code(mails):
     return re.search(rf"\b[{CODE_ALPHABET}]{{{CODE_LENGTH}}}\b", mails[-1].text).group()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

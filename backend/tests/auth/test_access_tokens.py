@@ -4,7 +4,8 @@ import jwt
 import pytest
 
 from stayline.auth.access_tokens import load_signing_key
-from tests.auth.helpers import get_account, get_error, sign_up
+from tests.auth.helpers import get_account, sign_up
+from tests.helpers import get_error
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.auth.helpers import EMAIL, WRONG_CODE, confirm_email, get_error, get_latest_code, log_in
+from tests.auth.helpers import EMAIL, WRONG_CODE, confirm_email, get_latest_code, log_in
+from tests.helpers import get_error
 
 
 @pytest.fixture

@@ -4,15 +4,8 @@ from unittest.mock import Mock
 
 import bcrypt
 
-from tests.auth.helpers import (
-    EMAIL,
-    UNKNOWN_EMAIL,
-    create_client,
-    get_account,
-    get_error,
-    log_in,
-    sign_up,
-)
+from tests.auth.helpers import EMAIL, UNKNOWN_EMAIL, get_account, log_in, sign_up
+from tests.helpers import create_client, get_error
 
 
 async def fail_logins(client, attempt_count, email=EMAIL):

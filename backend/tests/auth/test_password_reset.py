@@ -12,13 +12,13 @@ from tests.auth.helpers import (
     WRONG_CODE,
     confirm_reset,
     get_account,
-    get_error,
     get_latest_code,
     log_in,
     refresh_tokens,
     request_reset,
 )
 from tests.builders import insert_account, insert_link
+from tests.helpers import get_error
 
 
 @pytest.fixture

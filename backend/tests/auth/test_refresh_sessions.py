@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.auth.helpers import get_account, get_error, log_in, refresh_tokens
+from tests.auth.helpers import get_account, log_in, refresh_tokens
+from tests.helpers import get_error
 
 INVALID_TOKEN = (401, "invalid_token")
 

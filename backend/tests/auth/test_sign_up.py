@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.auth.helpers import EMAIL, get_account, get_error, log_in, post_sign_up, sign_up
+from tests.auth.helpers import EMAIL, get_account, log_in, post_sign_up, sign_up
+from tests.helpers import get_error
 
 
 async def test_signs_the_new_user_in_with_an_unconfirmed_address(client):

@@ -1,5 +1,4 @@
-from tests.builders import insert_trip
-from tests.settings_builders import insert_thresholds, update_settings
+from tests.builders import insert_thresholds, insert_trip, update_settings
 
 
 async def get_detail(professional, traveler):

@@ -4,8 +4,7 @@ import pytest
 import time_machine
 from sqlalchemy import Engine, event
 
-from tests.builders import insert_link, insert_trip
-from tests.settings_builders import insert_thresholds, update_settings
+from tests.builders import insert_link, insert_thresholds, insert_trip, update_settings
 
 
 async def list_clients(professional):

@@ -1,17 +1,16 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from dev.app import create_dev_app
 from stayline.mail.mailer import Mail
-from tests.builders import insert_account
-from tests.settings_builders import update_settings
+from tests.builders import insert_account, update_settings
+from tests.helpers import create_client
 
 
 @pytest.fixture(scope="module")
 def dev_client(config, mailer, session_factory):
     dev_app = create_dev_app(config, mailer)
     dev_app.state.session_factory = session_factory
-    return AsyncClient(transport=ASGITransport(dev_app), base_url=config.public_url)
+    return create_client(dev_app)
 
 
 def build_mail_fields(to):

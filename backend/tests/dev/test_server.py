@@ -21,7 +21,9 @@ async def test_unreachable_database_gives_one_line_without_the_password(closed_p
     assert "secret" not in message
 
 
-@pytest.mark.parametrize("database_url", ["stayline", "postgresql://localhost:5432"])
+@pytest.mark.parametrize(
+    "database_url", ["stayline", "mysql://localhost/stayline", "postgresql://localhost:5432"]
+)
 async def test_malformed_database_url_names_the_expected_form(database_url):
     with pytest.raises(SystemExit, match="DATABASE_URL must have the form"):
         await check_database_server(database_url)

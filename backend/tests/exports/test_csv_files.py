@@ -4,9 +4,14 @@ import io
 import pytest
 
 from stayline.exports import service
-from tests.builders import insert_account, insert_link, insert_trip
+from tests.builders import (
+    insert_account,
+    insert_link,
+    insert_thresholds,
+    insert_trip,
+    update_settings,
+)
 from tests.contract_fixtures import CONTRACT_DIRECTORY, insert_case_trips, load_contract_fixture
-from tests.settings_builders import insert_thresholds, update_settings
 
 
 def parse_rows(response):

@@ -6,7 +6,7 @@ import pytest
 
 from stayline.clock import get_utc_now
 from stayline.mail.outbox import MAX_MAIL_AGE, deliver_pending_mail
-from tests.mail.builders import enqueue_test_mail, insert_mail, list_queued_recipients
+from tests.mail.helpers import enqueue_test_mail, insert_mail, list_queued_recipients
 
 
 @pytest.fixture

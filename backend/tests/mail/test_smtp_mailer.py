@@ -2,7 +2,7 @@ import pytest
 from aiosmtpd.smtp import AuthResult
 
 from stayline.mail.outbox import deliver_pending_mail
-from tests.mail.builders import insert_mail, list_queued_recipients
+from tests.mail.helpers import insert_mail, list_queued_recipients
 
 
 @pytest.fixture
@@ -76,6 +76,20 @@ async def test_drops_a_mail_after_a_permanent_refusal(smtp_server, send_mail, se
     await send_mail(smtp_server.create_mailer())
 
     assert await list_queued_recipients(session) == []
+
+
+@pytest.mark.parametrize("command", ["RCPT", "DATA"])
+@pytest.mark.parametrize("reply_code", [451, 550])
+async def test_logs_a_refusal_without_the_address(
+    smtp_server, send_mail, caplog, command, reply_code
+):
+    await smtp_server.start()
+    smtp_server.replies[command] = f"{reply_code} <sam@example.com> is over quota"
+
+    await send_mail(smtp_server.create_mailer())
+
+    assert f"replied with code {reply_code}" in caplog.text
+    assert "sam@example.com" not in caplog.text
 
 
 async def test_keeps_a_mail_while_the_server_is_down(smtp_server, send_mail, session):

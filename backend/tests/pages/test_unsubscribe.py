@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from stayline.reminders.unsubscribe import build_unsubscribe_url
@@ -8,7 +6,7 @@ from tests.builders import insert_account
 
 @pytest.fixture
 def unsubscribe_url(config, traveler):
-    return build_unsubscribe_url(config, traveler.user.id)
+    return build_unsubscribe_url(config, traveler.user)
 
 
 async def has_reminders_on(account):
@@ -32,10 +30,22 @@ async def test_post_turns_off_only_that_users_reminders(app, client, traveler, u
     assert await has_reminders_on(other_traveler)
 
 
-async def test_post_succeeds_for_a_deleted_account(client, config):
-    response = await client.post(build_unsubscribe_url(config, uuid4()))
+async def test_post_succeeds_for_a_deleted_account(client, traveler, unsubscribe_url):
+    await traveler.client.delete("/account")
+
+    response = await client.post(unsubscribe_url)
 
     assert response.status_code == 200
+
+
+async def test_a_link_sent_to_a_former_address_changes_nothing(app, client, config):
+    traveler = await insert_account(app, email_verified_at=None)
+    unsubscribe_url = build_unsubscribe_url(config, traveler.user)
+    await traveler.client.patch("/account", json={"email": "corrected@example.com"})
+
+    await client.post(unsubscribe_url)
+
+    assert await has_reminders_on(traveler)
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])

@@ -5,9 +5,8 @@ import pytest
 import time_machine
 
 from stayline.states import STATE_NAMES
-from tests.builders import insert_account, insert_trip
+from tests.builders import insert_account, insert_thresholds, insert_trip, update_settings
 from tests.reports.pdf_text import fetch_report_pages, fetch_report_text
-from tests.settings_builders import insert_thresholds, update_settings
 
 LONG_NAMED_SYMBOL = "\N{CLOCKWISE RIGHTWARDS AND LEFTWARDS OPEN CIRCLE ARROWS}"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.sharing.actions import create_invite
+from tests.sharing.helpers import create_invite
 
 
 @pytest.fixture

@@ -2,10 +2,8 @@ import pytest
 
 from stayline.accounts.models import Role
 from tests.builders import insert_account, insert_link
-from tests.sharing.actions import (
-    get_error,
-    list_links,
-)
+from tests.helpers import get_error
+from tests.sharing.helpers import list_links
 
 
 @pytest.fixture

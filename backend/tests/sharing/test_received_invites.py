@@ -3,11 +3,11 @@ import pytest
 from stayline.accounts.models import Role
 from stayline.clock import get_utc_now
 from tests.builders import insert_account
-from tests.sharing.actions import (
+from tests.helpers import get_error
+from tests.sharing.helpers import (
     accept_invite,
     create_invite,
     decline_invite,
-    get_error,
     insert_clients,
     list_invites,
     list_links,

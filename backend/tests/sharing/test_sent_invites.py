@@ -7,9 +7,9 @@ from stayline.clock import get_utc_now
 from stayline.rate_limits.service import record_attempt
 from stayline.sharing.sent_invites import DAILY_INVITE_LIMIT
 from tests.builders import insert_account, insert_link
-from tests.sharing.actions import (
+from tests.helpers import get_error
+from tests.sharing.helpers import (
     accept_invite,
-    get_error,
     insert_clients,
     list_invites,
     post_invite,

@@ -2,7 +2,7 @@ import asyncio
 from unittest.mock import ANY
 
 from tests.builders import insert_account
-from tests.trips.builders import (
+from tests.trips.helpers import (
     build_trip_body,
     create_trip,
     delete_trip,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.trips.builders import (
+from tests.trips.helpers import (
     build_trip_body,
     create_trip,
     delete_trip,

@@ -1,11 +1,10 @@
 import asyncio
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
-from stayline.app import create_app
 from tests.builders import Account
-from tests.trips.builders import build_trip_body, create_trip, fetch_trip_page, post_batch, put_trip
+from tests.helpers import create_client, open_app
+from tests.trips.helpers import build_trip_body, create_trip, fetch_trip_page, post_batch, put_trip
 
 
 async def test_pull_returns_changes_after_the_cursor_in_revision_order(traveler):
@@ -49,16 +48,10 @@ async def pull_trip_ids_until_done(account, writes):
 
 
 @pytest.fixture
-async def second_device(config, mailer, traveler):
+async def second_device(config, traveler):
     """The traveler on a second app, whose requests do not wait for the first app's pool."""
-    second_app = create_app(config, mailer)
-    client = AsyncClient(
-        transport=ASGITransport(second_app),
-        base_url=config.public_url,
-        headers=traveler.client.headers,
-    )
-    yield Account(traveler.user, client)
-    await second_app.state.session_factory().bind.dispose()
+    async with open_app(config) as second_app:
+        yield Account(traveler.user, create_client(second_app, headers=traveler.client.headers))
 
 
 async def test_cursor_misses_none_of_200_concurrent_writes(traveler, second_device):

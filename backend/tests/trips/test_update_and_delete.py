@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.builders import insert_account
-from tests.trips.builders import build_trip_body, create_trip, delete_trip, fetch_trips, put_trip
+from tests.trips.helpers import build_trip_body, create_trip, delete_trip, fetch_trips, put_trip
 
 
 async def test_update_replaces_the_fields_and_takes_the_next_revision(traveler):

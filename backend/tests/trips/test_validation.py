@@ -4,7 +4,8 @@ from datetime import datetime
 import pytest
 import time_machine
 
-from tests.trips.builders import build_trip_body, post_trip
+from tests.helpers import JSON_HEADERS
+from tests.trips.helpers import build_trip_body, post_trip
 
 DATE_MESSAGE = "Choose a valid date."
 INCOME_MESSAGE = "Enter an amount from $0 to $100,000,000."
@@ -63,9 +64,7 @@ async def test_invalid_field_gets_its_message(traveler, field, value, expected_m
     # httpx's json= cannot encode a lone surrogate.
     content = json.dumps(build_trip_body(startDate="2025-03-03") | {field: value})
 
-    response = await traveler.client.post(
-        "/trips", content=content, headers={"Content-Type": "application/json"}
-    )
+    response = await traveler.client.post("/trips", content=content, headers=JSON_HEADERS)
 
     assert (response.status_code, response.json()["fields"]) == (422, {field: expected_message})
 

@@ -46,10 +46,6 @@ async def insert_clients(session, professional, client_count):
     await session.commit()
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 async def set_invite_expiry(session, invite, expires_at):
     await session.execute(
         update(Invite).where(Invite.code == invite["code"]).values(expires_at=expires_at)

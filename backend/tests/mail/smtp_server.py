@@ -3,7 +3,6 @@ import ssl
 from email import message_from_bytes, policy
 from types import SimpleNamespace
 
-import pytest
 import trustme
 from aiosmtpd.smtp import SMTP
 
@@ -23,6 +22,8 @@ class LocalSmtpServer:
         certificate_authority.issue_cert(HOST).configure_cert(self.tls_context)
         self.replies = {"RCPT": "250 OK", "DATA": "250 OK"}
         self.messages = []
+        self.first_reply_message_count = 1
+        self.reply_event = asyncio.Event()
 
     async def start(self, implicit_tls_context=None, **overrides):
         handler = SimpleNamespace(handle_RCPT=self.handle_recipient, handle_DATA=self.handle_data)
@@ -36,17 +37,16 @@ class LocalSmtpServer:
         defaults = {"port": self.port, "ca_file": self.ca_file, "from_address": "mail@example.com"}
         return SmtpMailer(SmtpConfig(host=HOST, **(defaults | overrides)))
 
+    def defer_replies_until(self, *, message_count):
+        self.first_reply_message_count = message_count
+
     async def handle_recipient(self, _server, _session, envelope, address, _options):
         envelope.rcpt_tos.append(address)
         return self.replies["RCPT"]
 
     async def handle_data(self, _server, _session, envelope):
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        if len(self.messages) >= self.first_reply_message_count:
+            self.reply_event.set()
+        await self.reply_event.wait()
         return self.replies["DATA"]
-
-
-@pytest.fixture
-async def smtp_server(tmp_path):
-    server = LocalSmtpServer(tmp_path / "ca.pem")
-    yield server
-    server.listener.close()
