@@ -54,6 +54,7 @@ export interface Notifications {
   subscribeToPresses(listener: (link: string) => void): Unsubscribe;
 }
 
+/** Approximate location is 'denied': it can be kilometers off, and so across a state line. */
 export type LocationPermission = 'always' | 'whileUsing' | 'denied';
 
 export interface Position {

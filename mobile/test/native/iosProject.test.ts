@@ -116,9 +116,9 @@ test('the privacy manifest declares the disk space API of react-native-fs', () =
   );
 });
 
-test('the Podfile links both location permission handlers', () => {
+test('the Podfile links the location permission handlers', () => {
   expect(readProjectFile('ios/Podfile')).toContain(
-    "setup_permissions(['LocationAlways', 'LocationWhenInUse'])",
+    "setup_permissions(['LocationAccuracy', 'LocationAlways', 'LocationWhenInUse'])",
   );
 });
 

@@ -1,4 +1,9 @@
-import { PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
+import {
+  checkLocationAccuracy,
+  PERMISSIONS,
+  request,
+  requestMultiple,
+} from 'react-native-permissions';
 import {
   getLocationPermission,
   requestLocationPermission,
@@ -10,8 +15,6 @@ let mockStatuses: Record<string, string> = {};
 jest.mock('react-native-permissions', () => ({
   ...require('react-native-permissions/mock'),
   check: async (name: string) => mockStatuses[name] ?? 'denied',
-  checkMultiple: async (names: string[]) =>
-    Object.fromEntries(names.map(name => [name, mockStatuses[name] ?? 'denied'])),
 }));
 
 const { LOCATION_WHEN_IN_USE: WHEN_IN_USE, LOCATION_ALWAYS: ALWAYS } = PERMISSIONS.IOS;
@@ -28,7 +31,8 @@ test.each([
   ['ios', { [WHEN_IN_USE]: 'granted', [ALWAYS]: 'blocked' }, 'whileUsing'],
   ['ios', { [WHEN_IN_USE]: 'granted', [ALWAYS]: 'granted' }, 'always'],
   ['android', { [BACKGROUND]: 'unavailable' }, 'denied'],
-  ['android', { [COARSE]: 'granted' }, 'whileUsing'],
+  ['android', { [COARSE]: 'granted', [BACKGROUND]: 'granted' }, 'denied'],
+  ['android', { [FINE]: 'granted' }, 'whileUsing'],
   ['android', { [FINE]: 'granted', [BACKGROUND]: 'granted' }, 'always'],
   ['android', { [FINE]: 'granted', [BACKGROUND]: 'unavailable' }, 'always'],
 ] as const)('on %s, reads %j as %s', async (platform, statuses, expectedPermission) => {
@@ -36,6 +40,14 @@ test.each([
   mockStatuses = statuses;
 
   expect(await getLocationPermission()).toBe(expectedPermission);
+});
+
+test('on ios, reads approximate location as denied', async () => {
+  setPlatform('ios');
+  mockStatuses = { [WHEN_IN_USE]: 'granted', [ALWAYS]: 'granted' };
+  jest.mocked(checkLocationAccuracy).mockResolvedValueOnce('reduced');
+
+  expect(await getLocationPermission()).toBe('denied');
 });
 
 test.each([

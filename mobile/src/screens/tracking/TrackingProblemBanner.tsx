@@ -20,7 +20,7 @@ export function TrackingProblemBanner({
   const { title, message } = {
     permissionDenied: {
       title: 'Tracking has stopped',
-      message: 'Allow location access to restart it.',
+      message: 'Allow location access and turn on precise location.',
     },
     positionTimeout: {
       title: 'Tracking has stopped',

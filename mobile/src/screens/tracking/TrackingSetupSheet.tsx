@@ -42,7 +42,7 @@ export function TrackingSetupSheet({ onClose }: { onClose(): void }): ReactEleme
     return (
       <ConfirmSheet
         title={DENIED_TITLE}
-        message="Tracking stays off without it. Allow location for Stayline in your phone's system settings, then turn tracking on again. You can still add trips yourself."
+        message="Tracking stays off without it. In your phone's system settings, allow location for Stayline and turn on precise location, so that the state is right near a border. Then turn tracking on again. You can still add trips yourself."
         confirmLabel="Open system settings"
         cancelLabel="Not now"
         onConfirm={openSystemSettings}
@@ -53,7 +53,7 @@ export function TrackingSetupSheet({ onClose }: { onClose(): void }): ReactEleme
   return (
     <ConfirmSheet
       title="Track days automatically"
-      message={`Your phone will ask for location access. Choose “${BACKGROUND_PERMISSION_LABEL}” so that tracking also works while Stayline is closed.`}
+      message={`Your phone will ask for your precise location. Choose “${BACKGROUND_PERMISSION_LABEL}” so that tracking also works while Stayline is closed.`}
       confirmLabel="Continue"
       cancelLabel="Not now"
       onConfirm={enableTracking}

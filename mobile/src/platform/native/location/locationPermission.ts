@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import {
   check,
-  checkMultiple,
+  checkLocationAccuracy,
   PERMISSIONS,
   request,
   requestMultiple,
@@ -10,8 +10,9 @@ import {
 } from 'react-native-permissions';
 import type { LocationPermission } from '../../services';
 
+const { ANDROID, IOS } = PERMISSIONS;
+
 function getPlatformPermissions(): { foreground: Permission[]; background: Permission } {
-  const { ANDROID, IOS } = PERMISSIONS;
   if (Platform.OS === 'android') {
     return {
       // Android 12 ignores a request for fine location that does not include coarse location.
@@ -22,12 +23,22 @@ function getPlatformPermissions(): { foreground: Permission[]; background: Permi
   return { foreground: [IOS.LOCATION_WHEN_IN_USE], background: IOS.LOCATION_ALWAYS };
 }
 
+async function hasPreciseLocation(): Promise<boolean> {
+  if (Platform.OS === 'android') {
+    return (await check(ANDROID.ACCESS_FINE_LOCATION)) === RESULTS.GRANTED;
+  }
+  // checkLocationAccuracy rejects unless the permission is granted.
+  return (
+    (await check(IOS.LOCATION_WHEN_IN_USE)) === RESULTS.GRANTED &&
+    (await checkLocationAccuracy()) === 'full'
+  );
+}
+
 export async function getLocationPermission(): Promise<LocationPermission> {
-  const { foreground, background } = getPlatformPermissions();
-  if (!Object.values(await checkMultiple(foreground)).includes(RESULTS.GRANTED)) {
+  if (!(await hasPreciseLocation())) {
     return 'denied';
   }
-  const status = await check(background);
+  const status = await check(getPlatformPermissions().background);
   // Before Android 10 there is no background permission, and the foreground one includes it.
   return status === RESULTS.GRANTED || status === RESULTS.UNAVAILABLE ? 'always' : 'whileUsing';
 }
