@@ -41,6 +41,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS leaves a multiline input under the keyboard if the input itself can scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

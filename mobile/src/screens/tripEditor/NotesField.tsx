@@ -8,21 +8,12 @@ import { MAX_NOTES_LENGTH } from '../../domain/tripValidation';
 import { spacing, useTheme } from '../../theme';
 import type { TripForm } from './useTripForm';
 
-// A longer note scrolls inside the input, which keeps the counter and the error on screen.
-const MAX_INPUT_HEIGHT = 160;
-
 export function NotesField({ control }: Pick<TripForm, 'control'>): ReactElement {
   const { tones } = useTheme();
   const characterCount = countCharacters(useWatch({ control, name: 'notes' }).trim());
   return (
     <>
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes (optional)"
-        multiline
-        style={styles.input}
-      />
+      <FormTextField control={control} name="notes" label="Notes (optional)" multiline />
       <Text
         variant="caption"
         align="right"
@@ -35,6 +26,5 @@ export function NotesField({ control }: Pick<TripForm, 'control'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: MAX_INPUT_HEIGHT },
   counter: { marginHorizontal: spacing.xs },
 });
