@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../../hooks/useToast';
@@ -45,6 +53,8 @@ export function BottomSheet({
     [isScreenFocused, registerSheet],
   );
   useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     // iOS refuses to present a modal in the frame in which another one is dismissed.
     const frameId = requestAnimationFrame(() => setIsVisible(true));
     return () => cancelAnimationFrame(frameId);
