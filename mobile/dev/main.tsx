@@ -8,6 +8,7 @@ import { createPreviewControls } from './previewControls';
 import { buildDeviceUrl, consumeLaunchLink, SYSTEM_BARS_PARAMETER } from './previewUrl';
 import { createStandIns } from './standIns';
 import { blockRequestsWhileOffline } from './standIns/connectivity';
+import { disableScreenReaderDetection } from './standIns/screenReader';
 import { SystemUi } from './systemUi/SystemUi';
 import { ThemeVariables } from './ui/ThemeVariables';
 import './ui/fonts.css';
@@ -17,6 +18,7 @@ const DESKTOP_MIN_WIDTH = 820;
 
 function startApp(hasSystemBars: boolean): ReactElement {
   blockRequestsWhileOffline();
+  disableScreenReaderDetection();
   const api = createHttpApiClient(import.meta.env.API_URL);
   const runtime = createAppRuntime({ ...createStandIns(), api });
   window.previewControls = createPreviewControls(runtime, runtime.start());

@@ -1,8 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 8000;
-
 export interface ToastContent {
   message: string;
   isError?: boolean;
@@ -17,10 +14,6 @@ export interface ToastState {
   hideToast(): void;
   /** Returns the function that unregisters the sheet. */
   registerSheet(): () => void;
-}
-
-export function getToastDurationMs(toast: ToastContent): number {
-  return toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
