@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderApp } from '../test/renderApp';
 import { startDevice, startSignedUpDevice, TestDevice } from '../test/testDevice';
 
@@ -36,4 +37,15 @@ test('opens the account on Retry after a storage error', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+});
+
+test('announces a lost connection once, however many screens are mounted', async () => {
+  const device = await startSignedUpDevice();
+  await renderApp(device);
+  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await act(async () => device.phone.setOnline(false));
+
+  expect(announce.mock.calls).toEqual([["You're offline."]]);
 });

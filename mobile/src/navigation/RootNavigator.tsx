@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
+import { OFFLINE_MESSAGE } from '../components/OfflineBanner';
 import { SessionProvider } from '../components/SessionProvider';
-import { useAuthState } from '../hooks/useRuntime';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAuthState, useIsOnline } from '../hooks/useRuntime';
 import { SplashScreen } from '../screens/launch/SplashScreen';
 import { StorageErrorScreen } from '../screens/launch/StorageErrorScreen';
 import { RoleNavigator } from './RoleNavigator';
 
 export function RootNavigator(): ReactElement {
   const authState = useAuthState();
+  // Every mounted screen has an OfflineBanner, so each banner would repeat the announcement.
+  useAnnouncement(useIsOnline() ? undefined : OFFLINE_MESSAGE);
+
   switch (authState.status) {
     case 'restoring':
       return <SplashScreen />;

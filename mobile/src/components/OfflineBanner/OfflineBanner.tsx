@@ -2,11 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUnsyncedChangeCount } from '../../hooks/useTraveler';
 import { createStyleHook, fonts, radii, spacing, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+
+export const OFFLINE_MESSAGE = "You're offline.";
 
 export function OfflineBanner({ hint }: { hint?: string }): ReactElement {
   const { colors } = useTheme();
@@ -15,9 +16,8 @@ export function OfflineBanner({ hint }: { hint?: string }): ReactElement {
   const statusText =
     changeCount > 0
       ? `Offline. ${formatCount(changeCount, 'change')} will sync later.`
-      : "You're offline.";
+      : OFFLINE_MESSAGE;
   const message = hint === undefined ? statusText : `${statusText} ${hint}`;
-  useAnnouncement(message);
 
   return (
     <View role="status" style={styles.banner}>
