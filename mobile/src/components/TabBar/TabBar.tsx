@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTransitionStyle } from '../../hooks/useTransitionStyle';
@@ -9,6 +9,9 @@ import { createStyleHook, durations, radii, shadows, sizes, spacing, useTheme } 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+// iOS has no trait for the roles `tablist` and `tab`, and Android throws on `tabbar`.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface TabBarProps extends BottomTabBarProps {
   iconsByRouteName: Record<string, LucideIcon>;
@@ -21,7 +24,7 @@ export function TabBar({ state, navigation, iconsByRouteName }: TabBarProps): Re
   const transitionStyle = useTransitionStyle('backgroundColor', durations.normal);
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { bottom: bottomInset }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const selectTab = (): void => {
