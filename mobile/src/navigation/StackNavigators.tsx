@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/account/ConfirmEmailScreen';
@@ -45,13 +46,14 @@ export function SignedOutStack(): ReactElement {
 }
 
 export function TravelerStack(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TravelerTabs} />
       <Stack.Screen
         name="TripEditor"
         component={TripEditorScreen}
-        options={{ animation: 'slide_from_bottom' }}
+        options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
       />
       <Stack.Screen name="StateDetail" component={StateDetailScreen} />
       <Stack.Screen name="PartialFill" component={PartialFillScreen} />
