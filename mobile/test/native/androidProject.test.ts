@@ -54,6 +54,10 @@ describe('the manifest', () => {
     expect(manifest.application.allowBackup).toBe('false');
   });
 
+  test('keeps a phone in portrait, where no system bar is beside the content', () => {
+    expect(manifest.application.activity.screenOrientation).toBe('portrait');
+  });
+
   test('opens app:// links through an intent filter of their own', () => {
     expect(manifest.application.activity['intent-filter']).toContainEqual({
       action: { name: 'android.intent.action.VIEW' },
