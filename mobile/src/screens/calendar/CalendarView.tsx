@@ -6,13 +6,14 @@ import { AbroadSection, DaySheet, GapSection, MonthCard } from '../../components
 import { buildDate, type CalendarDate, getYear } from '../../domain/calendarDate';
 import type { CalendarDay } from '../../domain/calendarMonth';
 import { type Gap, listGaps } from '../../domain/gaps';
-import { planStayConfirmation, type TripExtension } from '../../domain/stayConfirmation';
+import type { TripExtension } from '../../domain/stayConfirmation';
 import type { Stay } from '../../domain/trip';
 import { useDetectedStays } from '../../hooks/useDetectedStays';
 import { useToday } from '../../hooks/useToday';
 import { useRecords } from '../../hooks/useTraveler';
-import { hasSyncFailure, type LocalTrip } from '../../stores/localTrips';
+import type { LocalTrip } from '../../stores/localTrips';
 import { ExtendTripSheet } from '../detectedDays/ExtendTripSheet';
+import { planLocalConfirmation } from '../detectedDays/useConfirmationPlan';
 import { useStayActions } from '../detectedDays/useStayActions';
 import type { StackNavigation, StackParams } from '../routes';
 import { FillAllRow } from './FillAllRow';
@@ -59,8 +60,7 @@ export function CalendarView({ year, onYearChange }: CalendarViewProps): ReactEl
   }
 
   function addDetectedStay(stay: Stay): void {
-    const extensibleTrips = records.trips.filter(trip => !hasSyncFailure(trip));
-    const extension = planStayConfirmation([stay], extensibleTrips).extensions.at(0);
+    const extension = planLocalConfirmation([stay], records.trips).extensions.at(0);
     if (extension) {
       setOpenSheet({ type: 'extendTrip', extension });
     } else {

@@ -8,9 +8,9 @@ import { getYear } from '../../domain/calendarDate';
 import { formatWeekdayDate } from '../../domain/dateFormat';
 import { listYears } from '../../domain/dateRange';
 import { useDetectedStays } from '../../hooks/useDetectedStays';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useFirstSyncStatus } from '../../hooks/useFirstSyncStatus';
 import { useToday } from '../../hooks/useToday';
-import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler';
+import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { DetectedDaysBanner } from '../detectedDays/DetectedDaysBanner';
 import type { TabScreenProps } from '../routes';
 import { TrackingStoppedBanner } from '../tracking/TrackingStoppedBanner';
@@ -23,8 +23,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
   const records = useRecords();
   const detectedStays = useDetectedStays();
   const today = useToday();
-  const isOnline = useIsOnline();
-  const { failedAttemptCount } = useSyncStatus();
+  const isLoading = useFirstSyncStatus() === 'loading';
 
   const currentYear = getYear(today);
   const year = route.params?.year ?? currentYear;
@@ -32,7 +31,6 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
     () => listYears([...records.trips, ...detectedStays], [year, currentYear, currentYear - 1]),
     [records.trips, detectedStays, year, currentYear],
   );
-  const isLoading = !records.hasCompletedFirstSync && isOnline && failedAttemptCount === 0;
   const openTripEditor = (): void => navigation.navigate('TripEditor');
 
   return (

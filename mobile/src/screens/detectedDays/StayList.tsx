@@ -1,7 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { ListCell } from '../../components/List';
-import { useScrollProps } from '../../components/Screen';
+import { type ReactElement, useMemo } from 'react';
+import { CardList } from '../../components/CardList';
 import type { Stay } from '../../domain/trip';
 import { useToday } from '../../hooks/useToday';
 import { useTraveler } from '../../hooks/useTraveler';
@@ -17,29 +15,26 @@ interface StayListProps {
 }
 
 export function StayList({ stays, selection }: StayListProps): ReactElement {
-  const scrollProps = useScrollProps(useTraveler().syncWorker.syncNow);
+  const { syncWorker } = useTraveler();
   const today = useToday();
   const { openEditor } = useStayActions();
   const { extensions } = useConfirmationPlan(stays);
+  const items = useMemo(() => stays.map(stay => ({ id: getStayKey(stay), stay })), [stays]);
 
   return (
-    <FlashList
-      {...scrollProps}
-      data={stays}
-      keyExtractor={getStayKey}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<StayListHeader stays={stays} selection={selection} today={today} />}
-      renderItem={({ item: stay, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === stays.length - 1}>
-          <StayRow
-            stay={stay}
-            extendedTrip={extensions.find(extension => extension.stays.includes(stay))?.trip}
-            today={today}
-            isSelected={selection.selectedStays.includes(stay)}
-            onToggle={() => selection.toggleStay(stay)}
-            onEdit={() => openEditor(stay)}
-          />
-        </ListCell>
+    <CardList
+      items={items}
+      header={<StayListHeader stays={stays} selection={selection} today={today} />}
+      onRefresh={syncWorker.syncNow}
+      renderRow={({ stay }) => (
+        <StayRow
+          stay={stay}
+          extendedTrip={extensions.find(extension => extension.stays.includes(stay))?.trip}
+          today={today}
+          isSelected={selection.selectedStays.includes(stay)}
+          onToggle={() => selection.toggleStay(stay)}
+          onEdit={() => openEditor(stay)}
+        />
       )}
     />
   );

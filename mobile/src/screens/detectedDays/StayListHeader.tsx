@@ -54,6 +54,6 @@ export function StayListHeader({ stays, selection, today }: StayListHeaderProps)
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingBottom: spacing.xs },
+  header: { gap: spacing.xs },
   selectButton: { paddingHorizontal: 0 },
 });

@@ -4,15 +4,14 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadError } from '../../components/LoadError';
 import { Skeleton } from '../../components/Skeleton';
-import { useRecords, useSyncStatus, useTraveler } from '../../hooks/useTraveler';
+import { useFirstSyncStatus } from '../../hooks/useFirstSyncStatus';
+import { useTraveler } from '../../hooks/useTraveler';
 
-/** Before the first sync, an empty device does not mean an empty account. */
 export function NoTrips({ onAddTrip }: { onAddTrip(): void }): ReactElement {
   const { syncWorker } = useTraveler();
-  const { hasCompletedFirstSync } = useRecords();
-  const { failedAttemptCount } = useSyncStatus();
+  const firstSyncStatus = useFirstSyncStatus();
 
-  if (hasCompletedFirstSync) {
+  if (firstSyncStatus === 'completed') {
     return (
       <EmptyState
         icon={Route}
@@ -22,7 +21,7 @@ export function NoTrips({ onAddTrip }: { onAddTrip(): void }): ReactElement {
       />
     );
   }
-  return failedAttemptCount > 0 ? (
+  return firstSyncStatus === 'failed' ? (
     <LoadError subject="your trips" onRetry={syncWorker.syncNow} />
   ) : (
     <Skeleton accessibilityLabel="Loading your trips" rowCount={6} />
