@@ -22,7 +22,7 @@ const TRAVEL_LOG = buildTravelLog({
 test('adds only the days that no other trip covers', () => {
   const stay = buildTrip({ startDate: '2026-03-06', endDate: '2026-03-09' });
 
-  expect(forecastTrip(TRAVEL_LOG, stay, TODAY)).toMatchObject([
+  expect(forecastTrip(TRAVEL_LOG, [stay], TODAY)).toMatchObject([
     { addedDayCount: 2, dayCount: 7, previousStatus: 'safe', status: 'approaching' },
   ]);
 });
@@ -30,7 +30,7 @@ test('adds only the days that no other trip covers', () => {
 test('splits a trip that crosses New Year', () => {
   const stay = buildTrip({ startDate: '2026-12-30', endDate: '2027-01-03' });
 
-  expect(forecastTrip(TRAVEL_LOG, stay, TODAY)).toMatchObject([
+  expect(forecastTrip(TRAVEL_LOG, [stay], TODAY)).toMatchObject([
     { year: 2026, addedDayCount: 2 },
     { year: 2027, addedDayCount: 3 },
   ]);
@@ -41,17 +41,17 @@ test.each<[Partial<Trip>, string[]]>([
   [{ endDate: '2026-03-06' }, ['Removes 1 day from New York']],
   [{ state: 'TX' }, ['Adds 5 days to Texas', 'Removes 5 days from New York']],
 ])('describes the edit %j as %j', (changes, expectedTexts) => {
-  const forecasts = forecastTrip(TRAVEL_LOG, { ...SAVED_TRIP, ...changes }, TODAY, SAVED_TRIP.id);
+  const forecasts = forecastTrip(TRAVEL_LOG, [{ ...SAVED_TRIP, ...changes }], TODAY, SAVED_TRIP.id);
 
   expect(forecasts.map(formatForecastChange)).toEqual(expectedTexts);
 });
 
 test('an edited trip does not overlap itself', () => {
-  expect(findOverlappingTrips([SAVED_TRIP], SAVED_TRIP, SAVED_TRIP.id)).toEqual([]);
+  expect(findOverlappingTrips([SAVED_TRIP], [SAVED_TRIP], SAVED_TRIP.id)).toEqual([]);
 });
 
 test('trips in different states do not overlap', () => {
-  expect(findOverlappingTrips([SAVED_TRIP], { ...SAVED_TRIP, state: 'NJ' })).toEqual([]);
+  expect(findOverlappingTrips([SAVED_TRIP], [{ ...SAVED_TRIP, state: 'NJ' }])).toEqual([]);
 });
 
 test('the overlap warning names the first trip and counts the others', () => {
@@ -85,7 +85,7 @@ describe('for any new or edited trip', () => {
       return {
         travelLog,
         savedLog: { ...travelLog, trips: savedTrips },
-        forecasts: forecastTrip(travelLog, draft, TODAY, trips.at(editedIndex)?.id),
+        forecasts: forecastTrip(travelLog, [draft], TODAY, trips.at(editedIndex)?.id),
       };
     });
 

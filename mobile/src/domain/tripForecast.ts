@@ -17,25 +17,28 @@ export interface TripForecast extends StateProgress {
   previousStatus: ResidencyStatus;
 }
 
-function listStateYears(stay: Stay): Pick<TripForecast, 'state' | 'year'>[] {
-  return listYears([stay])
+function listStateYears(stays: readonly Stay[]): Pick<TripForecast, 'state' | 'year'>[] {
+  return listYears(stays)
     .reverse()
-    .map(year => ({ state: stay.state, year }));
+    .map(year => ({ state: stays[0].state, year }));
 }
 
 /**
- * Returns a forecast for each year of `stay`, followed by one for each other state or year that
- * loses days because `stay` replaces the trip `editedTripId`.
+ * Returns a forecast for each year of `stays`, which share one state, followed by one for each
+ * other state or year that loses days because `stays` replace the trip `editedTripId`.
  */
 export function forecastTrip(
   travelLog: TravelLog,
-  stay: Stay,
+  stays: readonly Stay[],
   today: CalendarDate,
   editedTripId?: string,
 ): TripForecast[] {
   const { trips } = travelLog;
   const editedTrip = trips.find(trip => trip.id === editedTripId);
-  const savedLog = { ...travelLog, trips: [...trips.filter(trip => trip !== editedTrip), stay] };
+  const savedLog = {
+    ...travelLog,
+    trips: [...trips.filter(trip => trip !== editedTrip), ...stays],
+  };
 
   function buildForecast({ state, year }: Pick<TripForecast, 'state' | 'year'>): TripForecast {
     const previousSummary = summarizeState(travelLog, state, year, today);
@@ -48,8 +51,8 @@ export function forecastTrip(
     };
   }
 
-  const forecasts = listStateYears(stay).map(buildForecast);
-  const reductions = (editedTrip ? listStateYears(editedTrip) : [])
+  const forecasts = listStateYears(stays).map(buildForecast);
+  const reductions = listStateYears(editedTrip ? [editedTrip] : [])
     .filter(
       ({ state, year }) => !forecasts.some(item => item.state === state && item.year === year),
     )
@@ -69,14 +72,15 @@ export function formatForecastChange({ state, addedDayCount }: TripForecast): st
     : `Removes ${dayCountText} from ${STATE_NAMES[state]}`;
 }
 
-/** Returns the other trips that share a state and a date with `stay`, oldest first. */
+/** Returns the other trips that share a state and a date with one of `stays`, oldest first. */
 export function findOverlappingTrips(
   trips: readonly Trip[],
-  stay: Stay,
+  stays: readonly Stay[],
   editedTripId?: string,
 ): Trip[] {
   return trips
-    .filter(trip => trip.id !== editedTripId && trip.state === stay.state && hasOverlap(trip, stay))
+    .filter(trip => trip.id !== editedTripId)
+    .filter(trip => stays.some(stay => trip.state === stay.state && hasOverlap(trip, stay)))
     .sort((first, second) => compareDates(first.startDate, second.startDate));
 }
 

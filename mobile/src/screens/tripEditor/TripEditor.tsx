@@ -11,12 +11,14 @@ import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import type { TripFields } from '../../domain/trip';
 import { formatStay } from '../../domain/tripFormat';
+import { buildWeekdayTrips } from '../../domain/weekdayTrips';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { LocalTrip } from '../../stores/localTrips';
 import { useTheme } from '../../theme';
 import { TripFormFields } from './TripFormFields';
 import { useTripForm } from './useTripForm';
 import { useTripWrites } from './useTripWrites';
+import { useWeekdaysOption } from './useWeekdaysOption';
 
 interface TripEditorProps {
   /** The trip as it was when the editor opened. Absent for a new trip. */
@@ -29,11 +31,14 @@ export function TripEditor({ seenTrip, initialFields, onClose }: TripEditorProps
   const { tones } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
-  const { records, isTripMissing, isClosing, saveTrip, deleteTrip } = useTripWrites(seenTrip);
+  const { records, isTripMissing, isClosing, saveTrips, deleteTrip } = useTripWrites(seenTrip);
   const defaultFields = { ...seenTrip, ...initialFields };
   const form = useTripForm(defaultFields);
   const { formState } = form;
-  const submitForm = useFormSubmit(form, saveTrip);
+  const weekdaysOption = useWeekdaysOption(form.control, seenTrip === undefined);
+  const submitForm = useFormSubmit(form, fields =>
+    saveTrips(weekdaysOption.isOn ? buildWeekdayTrips(fields) : [fields]),
+  );
   const canDelete = seenTrip !== undefined && !isTripMissing;
 
   const banner = isTripMissing ? (
@@ -85,6 +90,7 @@ export function TripEditor({ seenTrip, initialFields, onClose }: TripEditorProps
           travelLog={records}
           editedTripId={seenTrip?.id}
           hasInitialEndDate={defaultFields.endDate !== undefined}
+          weekdaysOption={weekdaysOption}
           scrollViewRef={scrollViewRef}
           banner={banner}
         />

@@ -10,6 +10,7 @@ import {
   formatOverlapWarning,
 } from '../../domain/tripForecast';
 import { validateDateRange } from '../../domain/tripValidation';
+import { splitAtWeekends } from '../../domain/weekdayTrips';
 import { useToday } from '../../hooks/useToday';
 import { ForecastCard } from './ForecastCard';
 import type { TripForm } from './useTripForm';
@@ -18,10 +19,16 @@ interface TripEffectProps {
   control: TripForm['control'];
   travelLog: TravelLog;
   editedTripId?: string;
+  isWeekdaysOnly: boolean;
 }
 
 /** The overlap warning and the forecast, once the form has a state and valid dates. */
-export function TripEffect({ control, travelLog, editedTripId }: TripEffectProps): ReactElement {
+export function TripEffect({
+  control,
+  travelLog,
+  editedTripId,
+  isWeekdaysOnly,
+}: TripEffectProps): ReactElement {
   const today = useToday();
   const [state, startDate, endDate] = useWatch({
     control,
@@ -32,11 +39,12 @@ export function TripEffect({ control, travelLog, editedTripId }: TripEffectProps
     if (!stay || Object.keys(validateDateRange(stay, today)).length > 0) {
       return { overlappingTrips: [], forecasts: [] };
     }
+    const stays = isWeekdaysOnly ? splitAtWeekends(stay) : [stay];
     return {
-      overlappingTrips: findOverlappingTrips(travelLog.trips, stay, editedTripId),
-      forecasts: forecastTrip(travelLog, stay, today, editedTripId),
+      overlappingTrips: findOverlappingTrips(travelLog.trips, stays, editedTripId),
+      forecasts: forecastTrip(travelLog, stays, today, editedTripId),
     };
-  }, [travelLog, editedTripId, state, startDate, endDate, today]);
+  }, [travelLog, editedTripId, isWeekdaysOnly, state, startDate, endDate, today]);
   const showsYear = forecasts.some(({ year }) => year !== getYear(today));
 
   return (

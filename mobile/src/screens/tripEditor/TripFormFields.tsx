@@ -13,12 +13,15 @@ import { NotesField } from './NotesField';
 import { TripEffect } from './TripEffect';
 import { useScrollToError } from './useScrollToError';
 import type { TripForm } from './useTripForm';
+import type { WeekdaysOption } from './useWeekdaysOption';
+import { WeekdaysField } from './WeekdaysField';
 
 interface TripFormFieldsProps {
   form: TripForm;
   travelLog: TravelLog;
   editedTripId?: string;
   hasInitialEndDate: boolean;
+  weekdaysOption: WeekdaysOption;
   scrollViewRef: RefObject<ScrollView | null>;
   banner: ReactNode;
 }
@@ -28,6 +31,7 @@ export function TripFormFields({
   travelLog,
   editedTripId,
   hasInitialEndDate,
+  weekdaysOption,
   scrollViewRef,
   banner,
 }: TripFormFieldsProps): ReactElement {
@@ -44,7 +48,13 @@ export function TripFormFields({
       <View ref={registerGroup('dates')} style={styles.group}>
         <DateFields form={form} hasInitialEndDate={hasInitialEndDate} />
       </View>
-      <TripEffect control={control} travelLog={travelLog} editedTripId={editedTripId} />
+      {weekdaysOption.isAvailable && <WeekdaysField option={weekdaysOption} />}
+      <TripEffect
+        control={control}
+        travelLog={travelLog}
+        editedTripId={editedTripId}
+        isWeekdaysOnly={weekdaysOption.isOn}
+      />
       <Field label="Purpose">
         <SegmentedControl
           accessibilityLabel="Purpose"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getYear } from '../../domain/calendarDate';
+import { listYears } from '../../domain/dateRange';
 import { hasSameFields, type TripFields } from '../../domain/trip';
 import { findOverlappingTrips } from '../../domain/tripForecast';
 import { useDeleteTrip } from '../../hooks/useDeleteTrip';
@@ -17,7 +18,8 @@ interface TripWrites {
   /** True when another device deleted `seenTrip`. Saving then creates a new trip. */
   isTripMissing: boolean;
   isClosing: boolean;
-  saveTrip(fields: TripFields): Promise<void>;
+  /** `tripFields` has one item for `seenTrip`, and at least one, oldest first, for a new trip. */
+  saveTrips(tripFields: readonly TripFields[]): Promise<void>;
   deleteTrip(trip: LocalTrip): Promise<void>;
 }
 
@@ -43,25 +45,30 @@ export function useTripWrites(seenTrip: LocalTrip | undefined): TripWrites {
     }
   }
 
-  async function storeTrip(fields: TripFields): Promise<string> {
+  /** Returns the id of the first trip. */
+  async function storeTrips(tripFields: readonly TripFields[]): Promise<string> {
     if (!seenTrip || isTripMissing) {
-      const [createdTrip] = await actions.createTrips([fields]);
+      const [createdTrip] = await actions.createTrips(tripFields);
       return createdTrip.id;
     }
+    const [fields] = tripFields;
     if (hasSyncFailure(seenTrip) || !hasSameFields(seenTrip, fields)) {
       await actions.updateTrip(seenTrip, fields);
     }
     return seenTrip.id;
   }
 
-  async function saveTrip(fields: TripFields): Promise<void> {
-    const tripId = await writeWithSnapshot(() => storeTrip(fields));
+  async function saveTrips(tripFields: readonly TripFields[]): Promise<void> {
+    const tripId = await writeWithSnapshot(() => storeTrips(tripFields));
     // The trip is stored, so reporting this error would prompt the user to save a duplicate.
-    await actions.confirmLocationDays([fields]).catch(ignoreError);
-    const hasOverlap = findOverlappingTrips(records.trips, fields, tripId).length > 0;
-    showToast({ message: hasOverlap ? 'Trip saved. Overlapping days count once.' : 'Trip saved' });
+    await actions.confirmLocationDays(tripFields).catch(ignoreError);
+    const hasOverlap = findOverlappingTrips(records.trips, tripFields, tripId).length > 0;
+    const savedText = tripFields.length > 1 ? `${tripFields.length} trips saved` : 'Trip saved';
+    showToast({ message: hasOverlap ? `${savedText}. Overlapping days count once.` : savedText });
     closeEditor({
-      year: getYear(fields.endDate) === currentYear ? currentYear : getYear(fields.startDate),
+      year: listYears(tripFields).includes(currentYear)
+        ? currentYear
+        : getYear(tripFields[0].startDate),
       state: null,
       scrollTarget: { tripId },
     });
@@ -72,5 +79,5 @@ export function useTripWrites(seenTrip: LocalTrip | undefined): TripWrites {
     closeEditor({});
   }
 
-  return { records, isTripMissing, isClosing, saveTrip, deleteTrip };
+  return { records, isTripMissing, isClosing, saveTrips, deleteTrip };
 }
