@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -8,6 +8,7 @@ import { StatusTag } from '../../components/StatusTag';
 import { Text } from '../../components/Text';
 import { ExpandableList, GapRow } from '../../components/TravelCalendar';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { findCommute } from '../../domain/commute';
 import { sumDays } from '../../domain/dateRange';
 import { forecastFill } from '../../domain/gapFill';
 import { type Gap, getLogCoverage } from '../../domain/gaps';
@@ -15,6 +16,7 @@ import { STATE_NAMES } from '../../domain/states';
 import { formatCount } from '../../domain/text';
 import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { spacing } from '../../theme';
+import { CommuteField } from './CommuteField';
 import { RecentStateSheet } from './RecentStateSheet';
 import { useCalendarActions } from './useCalendarActions';
 
@@ -30,6 +32,7 @@ export function FillAllSheet({ gaps, year, today, onClose }: FillAllSheetProps):
   const records = useRecords();
   const { actions } = useTraveler();
   const { fillRanges } = useCalendarActions(onClose);
+  const [isCommuter, setIsCommuter] = useState(false);
   const { homeState } = records;
   if (!homeState) {
     return (
@@ -42,17 +45,26 @@ export function FillAllSheet({ gaps, year, today, onClose }: FillAllSheetProps):
   }
 
   const stateName = STATE_NAMES[homeState];
-  const gapDayCount = sumDays(gaps);
-  const skippedDayCount = getLogCoverage(records, year, today).unloggedDayCount - gapDayCount;
-  const { dayCount, thresholdDays, status } = forecastFill(records, gaps, homeState, year);
+  const commute = findCommute(records, gaps, year, today);
+  const ranges = commute && isCommuter ? commute.homeRanges : gaps;
+  const skippedDayCount = getLogCoverage(records, year, today).unloggedDayCount - sumDays(gaps);
+  const { dayCount, thresholdDays, status } = forecastFill(records, ranges, homeState, year);
   return (
     <ConfirmSheet
       title={`Fill all gaps with ${stateName}?`}
-      message={`This adds ${formatCount(gaps.length, 'personal trip')}. If you were away on any of these days, log those first.`}
-      confirmLabel={`Fill ${formatCount(gapDayCount, 'day')}`}
+      message={`This adds ${formatCount(ranges.length, 'personal trip')}. If you were away on any of these days, log those first.`}
+      confirmLabel={`Fill ${formatCount(sumDays(ranges), 'day')}`}
       isConfirmDisabled={gaps.length === 0}
-      onConfirm={() => fillRanges(gaps, homeState)}
+      onConfirm={() => fillRanges(ranges, homeState)}
       onClose={onClose}>
+      {commute && (
+        <CommuteField
+          workState={commute.state}
+          homeState={homeState}
+          isOn={isCommuter}
+          onChange={setIsCommuter}
+        />
+      )}
       <Card accessible style={styles.forecast}>
         <View style={styles.figures}>
           <Text variant="caption">{`New total for ${year}`}</Text>
