@@ -1,7 +1,8 @@
 import { addDays, getEarlierDate, getLaterDate } from './calendarDate';
 import { groupItems } from './collections';
 import { countDays, type DateRange } from './dateRange';
-import type { Stay } from './trip';
+import type { StateCode } from './states';
+import type { Stay, TripPurpose } from './trip';
 import { MAX_TRIP_DAYS } from './tripValidation';
 
 export interface TripExtension<TripType> {
@@ -15,6 +16,10 @@ export interface ConfirmationPlan<TripType> {
   extensions: TripExtension<TripType>[];
   /** Each becomes a trip of its own. */
   newStays: Stay[];
+}
+
+export function getDefaultPurpose(state: StateCode, homeState: StateCode | null): TripPurpose {
+  return state === homeState ? 'personal' : 'business';
 }
 
 function joinRanges(first: DateRange, second: DateRange): DateRange {

@@ -3,11 +3,13 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { countStayDays } from '../../domain/detectedStays';
-import type { ConfirmationPlan } from '../../domain/stayConfirmation';
+import { STATE_NAMES, type StateCode } from '../../domain/states';
+import { type ConfirmationPlan, getDefaultPurpose } from '../../domain/stayConfirmation';
 import { formatCount } from '../../domain/text';
 import { PURPOSE_OPTIONS, type TripPurpose } from '../../domain/trip';
+import { listRecentStates } from '../../domain/tripHistory';
 import { useShowToast } from '../../hooks/useToast';
-import { useTraveler } from '../../hooks/useTraveler';
+import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import type { LocalTrip } from '../../stores/localTrips';
 import { useStayActions } from './useStayActions';
 
@@ -28,12 +30,19 @@ export function ConfirmStaysSheet({ plan, onClose }: ConfirmStaysSheetProps): Re
   const { alertNotifier } = useTraveler();
   const { createTrips, extendTrip } = useStayActions();
   const showToast = useShowToast();
-  const [purpose, setPurpose] = useState<TripPurpose>('business');
+  const { homeState } = useRecords();
+  const [purposesByState, setPurposesByState] = useState<Partial<Record<StateCode, TripPurpose>>>(
+    {},
+  );
   const { newStays, extensions } = plan;
   const dayCount = countStayDays([...newStays, ...extensions.flatMap(({ stays }) => stays)]);
 
+  function getPurpose(state: StateCode): TripPurpose {
+    return purposesByState[state] ?? getDefaultPurpose(state, homeState);
+  }
+
   async function savePlan(): Promise<void> {
-    await createTrips(newStays, purpose);
+    await createTrips(newStays, getPurpose);
     for (const extension of extensions) {
       await extendTrip(extension);
     }
@@ -52,16 +61,16 @@ export function ConfirmStaysSheet({ plan, onClose }: ConfirmStaysSheetProps): Re
       confirmLabel="Add to my trips"
       onConfirm={confirmStays}
       onClose={onClose}>
-      {newStays.length > 0 && (
-        <Field label={`Purpose of the new ${newStays.length === 1 ? 'trip' : 'trips'}`}>
-          <SegmentedControl<TripPurpose>
-            accessibilityLabel="Purpose"
+      {listRecentStates(newStays).map(state => (
+        <Field key={state} label={`Purpose in ${STATE_NAMES[state]}`}>
+          <SegmentedControl
+            accessibilityLabel={`Purpose in ${STATE_NAMES[state]}`}
             options={PURPOSE_OPTIONS}
-            value={purpose}
-            onChange={setPurpose}
+            value={getPurpose(state)}
+            onChange={purpose => setPurposesByState({ ...purposesByState, [state]: purpose })}
           />
         </Field>
-      )}
+      ))}
     </ConfirmSheet>
   );
 }
