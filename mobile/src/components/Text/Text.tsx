@@ -6,7 +6,7 @@ const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'mic
 // Large type grows less than body text, as it does in the system's own apps.
 const LARGE_VARIANTS: readonly TextVariant[] = ['display', 'headline', 'title', 'figure'];
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** A theme color. The default is textSecondary for the small variants, otherwise textPrimary. */
   color?: string;
