@@ -8,7 +8,9 @@ import { STATE_NAMES } from '../../domain/states';
 import type { Stay } from '../../domain/trip';
 import { listRecentStates } from '../../domain/tripHistory';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { spacing } from '../../theme';
+import { ScreenReaderStatePicker } from './ScreenReaderStatePicker';
 import { StatePicker } from './StatePicker';
 import type { TripForm } from './useTripForm';
 
@@ -21,6 +23,7 @@ interface LocationFieldsProps {
 
 export function LocationFields({ control, trips }: LocationFieldsProps): ReactElement {
   const isCompact = useIsCompact();
+  const Picker = useIsScreenReaderEnabled() ? ScreenReaderStatePicker : StatePicker;
   const { field, fieldState } = useController({ control, name: 'state' });
   const recentStates = useMemo(
     () => listRecentStates(trips).slice(0, MAX_RECENT_STATE_COUNT),
@@ -56,7 +59,7 @@ export function LocationFields({ control, trips }: LocationFieldsProps): ReactEl
   return (
     <>
       <Columns>
-        <StatePicker
+        <Picker
           value={field.value}
           recentStates={recentStates}
           error={fieldState.error?.message}

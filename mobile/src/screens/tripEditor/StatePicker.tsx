@@ -20,7 +20,7 @@ interface StateOption {
   name: string;
 }
 
-interface StatePickerProps {
+export interface StatePickerProps {
   value: StateCode | null;
   /** Listed before the other states. */
   recentStates: readonly StateCode[];
