@@ -2,11 +2,11 @@
 
 from collections.abc import Sequence
 from datetime import date
-from typing import Annotated, NamedTuple
+from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Executable, Subquery, and_, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.residency import DEFAULT_THRESHOLD_DAYS, ResidencyStatus, get_residency_status
@@ -57,7 +57,7 @@ def build_state_totals(*, owner_ids: Sequence[UUID], year: int) -> Subquery:
     return select(merged.c.owner_id, merged.c.state, day_count, merged.c.trip_count).subquery()
 
 
-def build_day_count_query(*, owner_ids: Sequence[UUID], year: int) -> Executable:
+def build_day_count_query(*, owner_ids: Sequence[UUID], year: int) -> Select[*tuple[Any, ...]]:
     """Return a row per owner, with parallel arrays that have an element per state.
 
     A row per state would be up to 10,000 rows for 200 clients, which takes Python longer to
