@@ -8,6 +8,7 @@ import { SubmitButton } from '../SubmitButton';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
+  offlineHint?: string;
   formState: FormState<Values>;
   submitAction: ButtonProps;
   /** A link below the submit button. */
@@ -22,6 +23,7 @@ interface FormScreenProps<Values extends FieldValues> {
  */
 export function FormScreen<Values extends FieldValues>({
   title,
+  offlineHint,
   formState,
   submitAction,
   secondaryAction,
@@ -38,7 +40,7 @@ export function FormScreen<Values extends FieldValues>({
   }
 
   return (
-    <Screen title={title} onBack={onBack} isScrollable={false}>
+    <Screen title={title} offlineHint={offlineHint} onBack={onBack} isScrollable={false}>
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={[contentContainerStyle, styles.content]}

@@ -13,7 +13,6 @@ import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../routes';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { ProfileFieldSheet } from './ProfileFieldSheet';
-import { ReconnectBanner } from './ReconnectBanner';
 import { RoleSheet } from './RoleSheet';
 
 export function AccountScreen({ navigation }: StackScreenProps<'Account'>): ReactElement {
@@ -27,8 +26,10 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
       : { title: 'Confirmed email' };
 
   return (
-    <Screen title="Account" onBack={navigation.goBack}>
-      <ReconnectBanner purpose="change your account" />
+    <Screen
+      title="Account"
+      offlineHint="Reconnect to change your account."
+      onBack={navigation.goBack}>
       <ConfirmEmailBanner message="If it has a typo, you can still correct it." />
       <Section label="Profile">
         <List>

@@ -11,7 +11,6 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../routes';
-import { ReconnectBanner } from './ReconnectBanner';
 import { SuccessScreen } from './SuccessScreen';
 
 const TITLE = 'Change password';
@@ -41,10 +40,10 @@ export function ChangePasswordScreen({
   return (
     <FormScreen
       title={TITLE}
+      offlineHint="Reconnect to change your password."
       formState={form.formState}
       submitAction={{ label: 'Save password', isDisabled: !isOnline, onPress: submitForm }}
       onBack={navigation.goBack}>
-      <ReconnectBanner purpose="change your password" />
       <FormTextField
         {...CURRENT_PASSWORD_FIELD}
         control={form.control}

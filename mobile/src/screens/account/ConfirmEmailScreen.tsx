@@ -8,7 +8,6 @@ import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../routes';
 import { ProfileFieldSheet } from './ProfileFieldSheet';
-import { ReconnectBanner } from './ReconnectBanner';
 import { SuccessScreen } from './SuccessScreen';
 
 const TITLE = 'Confirm email';
@@ -46,10 +45,10 @@ export function ConfirmEmailScreen({ navigation }: StackScreenProps<'ConfirmEmai
   return (
     <FormScreen
       title={TITLE}
+      offlineHint="Reconnect to confirm your email."
       formState={form.formState}
       submitAction={{ label: 'Confirm email', isDisabled: !isOnline, onPress: submitForm }}
       onBack={navigation.goBack}>
-      <ReconnectBanner purpose="confirm your email" />
       <CodeSentCard
         email={user.email}
         message="We sent a code to this address."

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { BottomSheet } from '../../components/BottomSheet';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { SubmitButton } from '../../components/SubmitButton';
 import { EMAIL_FIELD, FormTextField, NAME_FIELD } from '../../components/TextField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useToast';
 
@@ -25,6 +26,7 @@ interface ProfileFieldSheetProps {
 export function ProfileFieldSheet({ fieldName, onClose }: ProfileFieldSheetProps): ReactElement {
   const { auth } = useRuntime();
   const { api, user } = useSession();
+  const isOnline = useIsOnline();
   const showToast = useShowToast();
   const { title, inputProps, successMessage } = PROFILE_FIELDS[fieldName];
   const form = useForm({ defaultValues: { [fieldName]: user[fieldName] } });
@@ -41,7 +43,15 @@ export function ProfileFieldSheet({ fieldName, onClose }: ProfileFieldSheetProps
     <BottomSheet
       title={title}
       onClose={onClose}
-      footer={<SubmitButton label="Save" formState={form.formState} onPress={submitForm} />}>
+      footer={
+        <SubmitButton
+          label="Save"
+          formState={form.formState}
+          isDisabled={!isOnline}
+          onPress={submitForm}
+        />
+      }>
+      <ReconnectBanner message="Reconnect to save this change." />
       <FormTextField
         {...inputProps}
         control={form.control}

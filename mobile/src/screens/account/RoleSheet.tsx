@@ -4,6 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { ROLE_LABELS } from '../../domain/roles';
 import { formatCount } from '../../domain/text';
 import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
@@ -11,7 +12,6 @@ import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useToast';
 import { useUnsyncedChangeCount } from '../../hooks/useTraveler';
 import type { StackNavigation } from '../routes';
-import { ReconnectBanner } from './ReconnectBanner';
 import { UnsyncedChangesBanner } from './UnsyncedChangesBanner';
 
 const CHANGES_BY_CURRENT_ROLE = {
@@ -78,7 +78,7 @@ export function RoleSheet({ onClose }: { onClose(): void }): ReactElement {
       {hasUnsyncedChanges ? (
         <UnsyncedChangesBanner onNavigate={onClose} />
       ) : (
-        <ReconnectBanner purpose="change your role" />
+        <ReconnectBanner message="Reconnect to change your role." />
       )}
     </ConfirmSheet>
   );

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useFileExports } from '../../hooks/useFileExports';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -33,30 +32,23 @@ export function ClientExportButtons({ client, year }: ClientExportButtonsProps):
   );
 
   return (
-    <>
-      {!isOnline && (
-        <Text variant="secondary" align="center">
-          Reconnect to export.
-        </Text>
-      )}
-      <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
-        <Button
-          label="Report"
-          icon={isCompact ? undefined : FileText}
-          variant="secondary"
-          isDisabled={!isOnline || csvExport.isRunning}
-          onPress={reportExport.runAction}
-          style={styles.button}
-        />
-        <Button
-          label="Export CSV"
-          icon={isCompact ? undefined : Share}
-          isDisabled={!isOnline || reportExport.isRunning}
-          onPress={csvExport.runAction}
-          style={styles.button}
-        />
-      </Columns>
-    </>
+    <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
+      <Button
+        label="Report"
+        icon={isCompact ? undefined : FileText}
+        variant="secondary"
+        isDisabled={!isOnline || csvExport.isRunning}
+        onPress={reportExport.runAction}
+        style={styles.button}
+      />
+      <Button
+        label="Export CSV"
+        icon={isCompact ? undefined : Share}
+        isDisabled={!isOnline || reportExport.isRunning}
+        onPress={csvExport.runAction}
+        style={styles.button}
+      />
+    </Columns>
   );
 }
 

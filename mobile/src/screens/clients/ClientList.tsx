@@ -12,7 +12,6 @@ import { formatCount } from '../../domain/text';
 import type { Action } from '../../hooks/useAction';
 import { useFileExports } from '../../hooks/useFileExports';
 import { useIsOnline } from '../../hooks/useRuntime';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 import { ClientRow } from './ClientRow';
 import { ClientTotals } from './ClientTotals';
 
@@ -43,7 +42,6 @@ export function ClientList({
   const header = (
     <>
       {banner}
-      <ReconnectBanner purpose="open or export clients" />
       {/* Hidden during a search, so that the matches fit above the keyboard. */}
       {!isSearching && <ClientTotals clients={clients} />}
       <SearchField label="Search clients" value={searchText} onChange={onSearchTextChange} />

@@ -35,6 +35,7 @@ export function ClientsScreen({ navigation, route }: TabScreenProps<'Clients'>):
     <Screen
       title="Clients"
       subtitle={clients ? `${clients.length} of ${MAX_CLIENT_COUNT} linked` : 'Shared with you'}
+      offlineHint="Reconnect to open or export clients."
       actions={
         <YearPicker
           years={YEAR_OFFSETS.map(offset => currentYear + offset)}

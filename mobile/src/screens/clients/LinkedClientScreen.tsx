@@ -90,6 +90,7 @@ export function LinkedClientScreen({
     <Screen
       title={client.displayName}
       subtitle={`Read-only · ${formatCount(tripCount, 'trip')}`}
+      offlineHint="Reconnect to export."
       onBack={navigation.goBack}
       // TripList has a year filter of its own.
       actions={view !== 'trips' && <YearPicker years={years} year={year} onChange={selectYear} />}

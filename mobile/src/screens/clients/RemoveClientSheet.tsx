@@ -3,10 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../api/apiError';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useToast';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 import type { StackNavigation } from '../routes';
 import { type Client, evictClient } from './clientCache';
 
@@ -47,7 +47,7 @@ export function RemoveClientSheet({ client, onClose }: RemoveClientSheetProps): 
       isConfirmDisabled={!isOnline}
       onConfirm={removeClient}
       onClose={onClose}>
-      <ReconnectBanner purpose="remove this client" />
+      <ReconnectBanner message="Reconnect to remove this client." />
     </ConfirmSheet>
   );
 }

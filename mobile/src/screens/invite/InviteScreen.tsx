@@ -11,7 +11,6 @@ import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 import { InviteForm } from './InviteForm';
 import { InviteRow } from './InviteRow';
 import { RevokeInviteSheet } from './RevokeInviteSheet';
@@ -29,7 +28,6 @@ export function InviteScreen(): ReactElement {
   const header = (
     <>
       <ConfirmEmailBanner message="Then you can invite clients." />
-      <ReconnectBanner purpose="send or revoke invites" />
       <InviteForm
         pendingInvites={invites}
         isDisabled={!isOnline || user.emailVerifiedAt === null}
@@ -52,7 +50,11 @@ export function InviteScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Invite" subtitle="Clients choose whether to share" isScrollable={false}>
+    <Screen
+      title="Invite"
+      subtitle="Clients choose whether to share"
+      offlineHint="Reconnect to send or revoke invites."
+      isScrollable={false}>
       <CardList
         header={header}
         items={invites}

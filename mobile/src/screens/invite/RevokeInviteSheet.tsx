@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Invite } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { useIsOnline } from '../../hooks/useRuntime';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 
 interface RevokeInviteSheetProps {
   invite: Invite;
@@ -26,7 +26,7 @@ export function RevokeInviteSheet({
       isConfirmDisabled={!isOnline}
       onConfirm={() => onRevoke(invite).then(onClose)}
       onClose={onClose}>
-      <ReconnectBanner purpose="revoke this invite" />
+      <ReconnectBanner message="Reconnect to revoke this invite." />
     </ConfirmSheet>
   );
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 
 const TEXTS_BY_ROLE = {
   traveler: {
@@ -42,7 +42,7 @@ export function DeleteAccountSheet({ onExport, onClose }: DeleteAccountSheetProp
       isConfirmDisabled={!isOnline}
       onConfirm={auth.deleteAccount}
       onClose={onClose}>
-      <ReconnectBanner purpose="delete your account" />
+      <ReconnectBanner message="Reconnect to delete your account." />
       <List>
         <ListRow
           icon={Download}

@@ -4,6 +4,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { Text } from '../../components/Text';
 import { getYear } from '../../domain/calendarDate';
 import { listClientYears } from '../../domain/clientYears';
@@ -11,7 +12,6 @@ import { useFileExports } from '../../hooks/useFileExports';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { useTheme } from '../../theme';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 
 /** Stays open after an export, because a professional who is leaving needs several years. */
 export function ExportClientsSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -26,7 +26,7 @@ export function ExportClientsSheet({ onClose }: { onClose(): void }): ReactEleme
         One spreadsheet a year, with each client's days per state. To export a client's trips, open
         that client.
       </Text>
-      <ReconnectBanner purpose="export your clients" />
+      <ReconnectBanner message="Reconnect to export your clients." />
       <List>
         {listClientYears(currentYear).map(year => (
           <ListRow

@@ -3,14 +3,12 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { hasErrorCode } from '../../api/apiError';
 import { Banner } from '../../components/Banner';
-import { Screen } from '../../components/Screen';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormScreen } from '../../components/FormScreen';
 import { CODE_FIELD, FormTextField } from '../../components/TextField';
-import { normalizeCode } from '../../domain/accountValidation';
+import { CODE_LENGTH, normalizeCode } from '../../domain/accountValidation';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 import type { StackScreenProps } from '../routes';
 import { ConsentSummary } from './ConsentSummary';
 import { useSharing } from './useSharing';
@@ -51,24 +49,17 @@ export function InviteCodeScreen({
   });
 
   return (
-    <Screen
+    <FormScreen
       title="Invite code"
-      subtitle="From your tax professional"
-      onBack={navigation.goBack}
-      footer={
-        <SubmitButton
-          label="Accept"
-          formState={formState}
-          isDisabled={!isOnline}
-          onPress={submitForm}
-        />
-      }>
-      <ReconnectBanner purpose="accept an invite" />
+      offlineHint="Reconnect to accept an invite."
+      formState={formState}
+      submitAction={{ label: 'Accept', isDisabled: !isOnline, onPress: submitForm }}
+      onBack={navigation.goBack}>
       <FormTextField
         {...CODE_FIELD}
         control={control}
         name="code"
-        hint="The 8 characters in your invite email."
+        hint={`The ${CODE_LENGTH} characters in your tax professional's invite.`}
         enterKeyHint="done"
       />
       {formState.errors.code?.type === 'invite_email_mismatch' && (
@@ -79,6 +70,6 @@ export function InviteCodeScreen({
         />
       )}
       <ConsentSummary professional={matchingInvite?.professional} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Link } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { useIsOnline } from '../../hooks/useRuntime';
-import { ReconnectBanner } from '../account/ReconnectBanner';
 import { SHARED_DATA_DESCRIPTION } from './sharedData';
 
 interface RemoveLinkSheetProps {
@@ -25,7 +25,7 @@ export function RemoveLinkSheet({ link, onRemove, onClose }: RemoveLinkSheetProp
       isConfirmDisabled={!isOnline}
       onConfirm={() => onRemove(link).then(onClose)}
       onClose={onClose}>
-      <ReconnectBanner purpose="remove this link" />
+      <ReconnectBanner message="Reconnect to remove this link." />
     </ConfirmSheet>
   );
 }
