@@ -1,32 +1,61 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import type { User } from '../api/types';
 import { getAllClientsCsvFileName, getReportFileName } from '../domain/exportFileNames';
 import type { TravelLog } from '../domain/travelLog';
 import { buildTripsCsv, getTripsCsvFileName } from '../domain/tripExport';
+import type { SharedFile } from '../platform/services';
 import { flushQueue } from '../sync/flushQueue';
 import { useRuntime } from './useRuntime';
 import { useSession } from './useSession';
 
-/** Each function resolves when the system share sheet has closed. */
+/** 'canceled' when the calling component was unmounted or unfocused once the file was ready. */
+export type ExportResult = 'completed' | 'canceled';
+
+/** A completed export resolves when the system share sheet has closed. */
 interface FileExports {
   /** Builds the file on the device. */
-  shareTripsCsv(travelLog: TravelLog, year: number): Promise<void>;
+  shareTripsCsv(travelLog: TravelLog, year: number): Promise<ExportResult>;
   /** Rejects with UnsyncedChangesError when the server lacks one of the traveler's changes. */
-  shareOwnReport(year: number): Promise<void>;
-  shareClientCsv(clientId: string, year: number): Promise<void>;
-  shareClientReport(client: Pick<User, 'id' | 'displayName'>, year: number): Promise<void>;
-  shareAllClientsCsv(year: number): Promise<void>;
+  shareOwnReport(year: number): Promise<ExportResult>;
+  shareClientCsv(clientId: string, year: number): Promise<ExportResult>;
+  shareClientReport(client: Pick<User, 'id' | 'displayName'>, year: number): Promise<ExportResult>;
+  shareAllClientsCsv(year: number): Promise<ExportResult>;
 }
 
 export function useFileExports(): FileExports {
   const { fileSharing } = useRuntime().services;
   const { api, user, traveler } = useSession();
+  const isFocusedRef = useRef(false);
 
-  function shareCsv(fileName: string, content: string): Promise<void> {
-    return fileSharing.shareFile({ fileName, content, mimeType: 'text/csv', encoding: 'utf8' });
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      return () => {
+        isFocusedRef.current = false;
+      };
+    }, []),
+  );
+
+  async function shareFile(file: SharedFile): Promise<ExportResult> {
+    // All clients' CSVs have one file name, so one shared over another client could be misfiled.
+    if (!isFocusedRef.current) {
+      return 'canceled';
+    }
+    await fileSharing.shareFile(file);
+    return 'completed';
   }
 
-  async function shareReport(personName: string, year: number, clientId?: string): Promise<void> {
-    await fileSharing.shareFile({
+  function shareCsv(fileName: string, content: string): Promise<ExportResult> {
+    return shareFile({ fileName, content, mimeType: 'text/csv', encoding: 'utf8' });
+  }
+
+  async function shareReport(
+    personName: string,
+    year: number,
+    clientId?: string,
+  ): Promise<ExportResult> {
+    return shareFile({
       fileName: getReportFileName(personName, year),
       content: await api.exports.downloadReport(year, clientId),
       mimeType: 'application/pdf',
@@ -41,7 +70,7 @@ export function useFileExports(): FileExports {
       if (traveler) {
         await flushQueue(traveler.syncWorker, traveler.recordStore);
       }
-      await shareReport(user.displayName, year);
+      return shareReport(user.displayName, year);
     },
     shareClientCsv: async (clientId, year) =>
       shareCsv(getTripsCsvFileName(year), await api.exports.downloadClientCsv(year, clientId)),

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildTripOfLength } from '../../../test/builders';
 import { buildClientDetail, buildClientSummary } from '../../../test/clientBuilders';
 import { renderApp } from '../../../test/renderApp';
-import { startSignedUpDevice, type TestDevice } from '../../../test/testDevice';
+import { startSignedUpDevice, type TestDevice, waitUntilIdle } from '../../../test/testDevice';
 import type { ClientDetail } from '../../api/types';
 import { getToday } from '../../domain/clock';
 
@@ -24,6 +24,22 @@ async function openClient(device: TestDevice) {
   await renderApp(device);
   await userEvent.press(await screen.findByRole('button', { name: /^Taylor Brooks/ }));
   await screen.findByRole('radio', { name: 'Dashboard' });
+}
+
+/** Presses Export CSV. The server responds when `completeDownload` is called. */
+async function startCsvExport() {
+  const { device, responsesByCall } = await startDeviceWithClient();
+  let resolveDownload: (content: string) => void;
+  responsesByCall.downloadClientCsv = new Promise(resolve => (resolveDownload = resolve));
+  await openClient(device);
+  await userEvent.press(screen.getByRole('button', { name: 'Export CSV' }));
+
+  async function completeDownload() {
+    resolveDownload('');
+    await act(waitUntilIdle);
+  }
+
+  return { phone: device.phone, completeDownload };
 }
 
 test("writes nothing to the phone's storage while a client is read", async () => {
@@ -55,4 +71,21 @@ test('opens a client whose time zone the phone does not know', async () => {
   await openClient(device);
 
   expect(screen.getByRole('button', { name: STATE_ROW_NAME })).toBeOnTheScreen();
+});
+
+test('shares a download that completes while the client is open', async () => {
+  const { phone, completeDownload } = await startCsvExport();
+
+  await completeDownload();
+
+  expect(phone.sharedFiles).toHaveLength(1);
+});
+
+test('discards a download that completes after the client was closed', async () => {
+  const { phone, completeDownload } = await startCsvExport();
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await completeDownload();
+
+  expect(phone.sharedFiles).toEqual([]);
 });

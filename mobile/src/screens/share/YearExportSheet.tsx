@@ -12,6 +12,7 @@ import { listYears } from '../../domain/dateRange';
 import { filterByYear } from '../../domain/dayCounts';
 import { formatCount } from '../../domain/text';
 import type { TravelLog } from '../../domain/travelLog';
+import type { ExportResult } from '../../hooks/useFileExports';
 import { useToday } from '../../hooks/useToday';
 import { useRecords } from '../../hooks/useTraveler';
 import { UnsyncedChangesError } from '../../sync/flushQueue';
@@ -27,7 +28,7 @@ interface YearExportSheetProps {
   title: string;
   description: string;
   blocker?: ExportBlocker;
-  onExport(year: number): Promise<void>;
+  onExport(year: number): Promise<ExportResult>;
   onClose(): void;
 }
 
@@ -68,8 +69,10 @@ export function YearExportSheet({
   async function exportYear(): Promise<void> {
     setErrorMessage(null);
     try {
-      await onExport(year);
-      onClose();
+      // After a cancellation, onClose would close whichever sheet is open by then.
+      if ((await onExport(year)) === 'completed') {
+        onClose();
+      }
     } catch (error) {
       setErrorMessage(describeExportError(error));
     }
