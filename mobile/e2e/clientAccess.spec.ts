@@ -13,6 +13,7 @@ import {
   getHeading,
   getStateRow,
   getTripRow,
+  listServerLinks,
   openClient,
   openClientInSeptember,
   openInviteTab,
@@ -98,7 +99,18 @@ test('ends the link when the professional removes a client', async ({ page }) =>
   await getButton(page.getByRole('dialog'), 'Remove client').click();
 
   await expect(getHeading(page, 'Invite your first client')).toBeVisible();
-  expect(await callApi('GET', '/links', { account: accounts.traveler })).toEqual({ links: [] });
+  expect(await listServerLinks(accounts.traveler)).toEqual([]);
+});
+
+test('removes a client who has just deleted their account', async ({ page }) => {
+  const accounts = await createLinkedAccounts();
+  await openClientInSeptember(page, accounts);
+  await getButton(page, 'Remove client').click();
+  await callApi('DELETE', '/account', { account: accounts.traveler });
+
+  await getButton(page.getByRole('dialog'), 'Remove client').click();
+
+  await expect(page.getByText('Taylor Brooks was removed')).toBeVisible();
 });
 
 test('opens a removed client again after a new link', async ({ page }) => {

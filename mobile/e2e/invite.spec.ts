@@ -39,7 +39,7 @@ test('lists a new invite with its mailed code and its expiry', async ({ page }) 
   await sendInvite(page, email);
 
   const code = formatInviteCode(await waitForMailedCode(email, 'invite'));
-  await expect(page.getByText(code)).toHaveText(/\d+ days left$/);
+  await expect(page.getByText(code)).toHaveText(/Expires in \d+ days$/);
 });
 
 test('clears the form for the next address after an invite', async ({ page }) => {

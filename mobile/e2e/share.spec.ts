@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
   acceptInviteCode,
   callApi,
@@ -5,18 +6,17 @@ import {
   createTraveler,
   expect,
   generateEmail,
+  getButton,
+  getField,
   launchWithLink,
+  listServerLinks,
+  NEW_PASSWORD,
   openLink,
   openShareTab,
-  type Schemas,
   seedInvite,
+  submitSignUp,
   test,
-  type TestAccount,
 } from './support';
-
-async function listLinks(account: TestAccount) {
-  return (await callApi<Schemas['LinkList']>('GET', '/links', { account })).links;
-}
 
 async function createInvitedTraveler({ isEmailConfirmed }: { isEmailConfirmed: boolean }) {
   const professional = await createProfessional();
@@ -24,24 +24,30 @@ async function createInvitedTraveler({ isEmailConfirmed }: { isEmailConfirmed: b
   return { professional, traveler, invite: await seedInvite(professional, traveler.email) };
 }
 
-test('keeps an invite link through sign-up, and links only on Accept', async ({ page }) => {
+async function signUpFromInviteLink(page: Page) {
   const professional = await createProfessional();
-  const { code, email } = await seedInvite(professional, generateEmail());
-  await launchWithLink(page, `app://invite/${code}`);
+  const invite = await seedInvite(professional, generateEmail());
+  await launchWithLink(page, `app://invite/${invite.code}`);
+  await submitSignUp(page, { email: invite.email, password: NEW_PASSWORD });
+  return { professional, invite };
+}
 
-  await page.getByRole('button', { name: 'Create account' }).click();
-  await page.getByLabel('Name').fill('Sam Rivera');
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill('correct horse battery');
-  await page.getByRole('button', { name: 'Create account' }).click();
+test('keeps the code of an invite link through sign-up, without linking', async ({ page }) => {
+  const { professional, invite } = await signUpFromInviteLink(page);
 
-  await expect(page.getByRole('textbox', { name: 'Code' })).toHaveValue(code);
-  expect(await listLinks(professional)).toEqual([]);
+  await expect(getField(page, 'Code')).toHaveValue(invite.code);
+  expect(await listServerLinks(professional)).toEqual([]);
+});
 
-  await page.getByRole('button', { name: 'Accept', exact: true }).click();
+test('links on Accept after a sign-up from an invite link', async ({ page }) => {
+  const { professional, invite } = await signUpFromInviteLink(page);
+
+  await getButton(page, 'Accept').click();
 
   await expect(page.getByText('Active', { exact: true })).toBeVisible();
-  expect(await listLinks(professional)).toMatchObject([{ traveler: { email } }]);
+  expect(await listServerLinks(professional)).toMatchObject([
+    { traveler: { email: invite.email } },
+  ]);
 });
 
 test('names the sender of a link that arrives while the code screen is open', async ({ page }) => {
@@ -49,12 +55,12 @@ test('names the sender of a link that arrives while the code screen is open', as
     isEmailConfirmed: true,
   });
   await openShareTab(page, traveler);
-  await page.getByRole('button', { name: 'Enter invite code' }).click();
-  await page.getByRole('textbox', { name: 'Code' }).fill('ABC');
+  await getButton(page, 'Enter invite code').click();
+  await getField(page, 'Code').fill('ABC');
 
   await openLink(page, `app://invite/${invite.code}`);
 
-  await expect(page.getByRole('textbox', { name: 'Code' })).toHaveValue(invite.code);
+  await expect(getField(page, 'Code')).toHaveValue(invite.code);
   await expect(page.getByText(professional.email).filter({ visible: true })).toHaveCount(1);
 });
 
@@ -82,7 +88,7 @@ test('links on Accept of a pending invite', async ({ page }) => {
   const { traveler } = await createInvitedTraveler({ isEmailConfirmed: true });
   await openShareTab(page, traveler);
 
-  await page.getByRole('button', { name: 'Accept invite' }).click();
+  await getButton(page, /^Accept invite/).click();
 
   await expect(page.getByText('Active', { exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Pending invite' })).toBeHidden();
@@ -92,10 +98,10 @@ test('shares nothing on Decline of a pending invite', async ({ page }) => {
   const { traveler } = await createInvitedTraveler({ isEmailConfirmed: true });
   await openShareTab(page, traveler);
 
-  await page.getByRole('button', { name: 'Decline invite' }).click();
+  await getButton(page, /^Decline invite/).click();
 
   await expect(page.getByRole('heading', { name: 'Pending invite' })).toBeHidden();
-  expect(await listLinks(traveler)).toEqual([]);
+  expect(await listServerLinks(traveler)).toEqual([]);
 });
 
 test('explains and removes a listed invite that has been revoked', async ({ page }) => {
@@ -103,7 +109,7 @@ test('explains and removes a listed invite that has been revoked', async ({ page
     isEmailConfirmed: true,
   });
   await openShareTab(page, traveler);
-  const acceptButton = page.getByRole('button', { name: 'Accept invite' });
+  const acceptButton = getButton(page, /^Accept invite/);
   await acceptButton.waitFor();
   await callApi('DELETE', `/invites/${invite.id}`, { account: professional });
 

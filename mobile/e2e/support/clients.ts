@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Trip } from '../../src/domain/trip';
 import { createProfessional, createTraveler, type TestAccount } from './accounts';
-import { callApi, type Schemas } from './api';
 import { openApp, openTab } from './app';
 import { openDashboardInSeptember } from './dashboard';
 import { getButton, getField } from './locators';
@@ -38,11 +37,6 @@ export async function seedClient(
 export async function createLinkedAccounts(trips: Partial<Trip>[] = []) {
   const professional = await createProfessional();
   return { professional, traveler: await seedClient(professional, 'Taylor Brooks', trips) };
-}
-
-export async function removeLinkOnServer(traveler: TestAccount) {
-  const { links } = await callApi<Schemas['LinkList']>('GET', '/links', { account: traveler });
-  await callApi('DELETE', `/links/${links[0].id}`, { account: traveler });
 }
 
 export async function openClient(page: Page, { displayName }: TestAccount) {

@@ -10,6 +10,7 @@ export * from './dates';
 export * from './device';
 export * from './files';
 export * from './fixtures';
+export * from './import';
 export * from './locators';
 export * from './mail';
 export * from './messyCsv';

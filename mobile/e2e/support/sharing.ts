@@ -15,3 +15,12 @@ export async function seedLink(professional: TestAccount, traveler: TestAccount)
     body: { code },
   });
 }
+
+export async function listServerLinks(account: TestAccount) {
+  return (await callApi<Schemas['LinkList']>('GET', '/links', { account })).links;
+}
+
+export async function removeLinkOnServer(traveler: TestAccount) {
+  const [link] = await listServerLinks(traveler);
+  await callApi('DELETE', `/links/${link.id}`, { account: traveler });
+}

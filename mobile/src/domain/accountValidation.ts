@@ -8,7 +8,7 @@ const MAX_NAME_LENGTH = 100;
 const MIN_PASSWORD_LENGTH = 8;
 // The input limit of bcrypt on the server.
 const MAX_PASSWORD_BYTES = 72;
-// Catches typing slips only. The server decides what a valid address is.
+// Catches typos only. The server decides what a valid address is.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
 export function validateName(name: string): string | undefined {

@@ -1,13 +1,20 @@
+import { addDays } from './calendarDate';
+import { getLocalDate } from './clock';
 import { formatInviteCode, formatInviteExpiry } from './inviteFormat';
+
+const EXPIRES_AT = '2026-03-15T12:00:00Z';
 
 test('splits a code into two groups of four', () => {
   expect(formatInviteCode('K7QM4XDP')).toBe('K7QM 4XDP');
 });
 
 test.each([
-  ['2026-03-15', '14 days left'],
-  ['2026-03-02', '1 day left'],
-  ['2026-03-01', 'expires today'],
-])('describes an expiry on %s as "%s" on March 1', (expiryDate, expectedText) => {
-  expect(formatInviteExpiry(expiryDate, '2026-03-01')).toBe(expectedText);
+  [14, 'Expires in 14 days'],
+  [1, 'Expires in 1 day'],
+  [0, 'Expires today'],
+  [-1, 'Expired'],
+])('formats an expiry that is %i days ahead as "%s"', (remainingDayCount, expectedText) => {
+  const today = addDays(getLocalDate(Date.parse(EXPIRES_AT)), -remainingDayCount);
+
+  expect(formatInviteExpiry(EXPIRES_AT, today)).toBe(expectedText);
 });

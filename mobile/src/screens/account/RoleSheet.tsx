@@ -17,15 +17,15 @@ import { UnsyncedChangesBanner } from './UnsyncedChangesBanner';
 const CHANGES_BY_CURRENT_ROLE = {
   traveler: {
     newRole: 'professional',
-    effect:
-      "You'll follow clients instead of your own days. Location tracking and weekly reminders stop. Your trips are kept, and return if you switch back.",
+    description:
+      "You'll follow clients instead of your own days. Tracking and reminders stop. Your trips return if you switch back.",
     linkedUserNoun: 'tax professional',
     linksTab: 'Share',
   },
   professional: {
     newRole: 'traveler',
-    effect:
-      "You'll track your own days instead of following clients. Your pending invites are revoked. Any trips you logged before return. Tracking and reminders stay off until you turn them on.",
+    description:
+      "You'll track your own days, and any trips you logged before return. Your pending invites are revoked.",
     linkedUserNoun: 'client',
     linksTab: 'Clients',
   },
@@ -45,7 +45,7 @@ export function RoleSheet({ onClose }: { onClose(): void }): ReactElement {
     select: ({ links }) => links.filter(link => link.status === 'active').length,
     gcTime: 0,
   });
-  const { newRole, effect, linkedUserNoun, linksTab } = CHANGES_BY_CURRENT_ROLE[user.role];
+  const { newRole, description, linkedUserNoun, linksTab } = CHANGES_BY_CURRENT_ROLE[user.role];
   const newRoleName = ROLE_LABELS[newRole].toLowerCase();
 
   async function changeRole(): Promise<void> {
@@ -61,7 +61,7 @@ export function RoleSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <ConfirmSheet
       title={`Switch to ${newRoleName}?`}
-      message={effect}
+      message={description}
       confirmLabel="Switch role"
       isConfirmDisabled={!isOnline || isFetching || linkCount > 0 || hasUnsyncedChanges}
       onConfirm={changeRole}

@@ -34,7 +34,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const bottomInset = useBottomInset();
   const isCompact = useIsCompact();
   const notice = useWelcomeNotice();
-  const hasRoomForMap = !isCompact || !notice;
+  const isMapVisible = !isCompact || !notice;
   const authState = useAuthState();
   const email = authState.status === 'signedOut' ? authState.email : undefined;
 
@@ -47,7 +47,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         </View>
         {notice && <Banner {...notice} />}
         <View style={[styles.introduction, isCompact && styles.textFirst]}>
-          {hasRoomForMap && (
+          {isMapVisible && (
             <TileMap statuses={ILLUSTRATION_STATUSES} emptyTileColor={colors.surface} />
           )}
           <View style={styles.text}>

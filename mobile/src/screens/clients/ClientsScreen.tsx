@@ -9,13 +9,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { YearPicker } from '../../components/YearPicker';
 import { getYear } from '../../domain/calendarDate';
 import { MAX_CLIENT_COUNT } from '../../domain/clientList';
+import { listClientYears } from '../../domain/clientYears';
 import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../routes';
 import { ClientList } from './ClientList';
 import { useClientListQuery } from './clientQueries';
-
-// Trips can be planned one year ahead, and an audit can reach several years back.
-const YEAR_OFFSETS = [1, 0, -1, -2, -3, -4, -5, -6];
 
 export function ClientsScreen({ navigation, route }: TabScreenProps<'Clients'>): ReactElement {
   const currentYear = getYear(useToday());
@@ -38,7 +36,7 @@ export function ClientsScreen({ navigation, route }: TabScreenProps<'Clients'>):
       offlineHint="Reconnect to open or export clients."
       actions={
         <YearPicker
-          years={YEAR_OFFSETS.map(offset => currentYear + offset)}
+          years={listClientYears(currentYear)}
           year={year}
           onChange={selectedYear => navigation.setParams({ year: selectedYear })}
         />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { hasErrorCode } from '../../api/apiError';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ReconnectBanner } from '../../components/ReconnectBanner';
 import { useIsOnline } from '../../hooks/useRuntime';
@@ -23,14 +22,7 @@ export function RemoveClientSheet({ client, onClose }: RemoveClientSheetProps): 
   const showToast = useShowToast();
 
   async function removeClient(): Promise<void> {
-    try {
-      await api.links.removeLink(client.linkId);
-    } catch (error) {
-      // The link is deleted with the client's account.
-      if (!hasErrorCode(error, 'link_not_found')) {
-        throw error;
-      }
-    }
+    await api.links.removeLink(client.linkId);
     onClose();
     navigation.popTo('Tabs');
     evictClient(queryClient, client.id);

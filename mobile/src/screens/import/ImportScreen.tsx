@@ -16,7 +16,7 @@ export function ImportScreen(): ReactElement {
   const flow = useImportFlow();
   const { step, chooseFile } = flow;
 
-  useAnnouncement(step.name === 'refused' ? step.message : undefined);
+  useAnnouncement(step.name === 'fileError' ? step.message : undefined);
   // A write that failed after the screen had closed would go unreported.
   usePreventRemove(step.name === 'saving', () =>
     showToast({ message: 'Still saving your trips. This takes a moment.', isError: true }),
@@ -29,7 +29,7 @@ export function ImportScreen(): ReactElement {
       return (
         <ProgressStep title="Reading your file" fileName={step.fileName} progress={step.progress} />
       );
-    case 'refused':
+    case 'fileError':
       return (
         <ImportLayout subtitle={step.fileName}>
           <EmptyState

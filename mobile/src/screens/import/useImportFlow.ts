@@ -39,7 +39,7 @@ interface ImportDraft extends ImportSource {
 type ImportStep =
   | { name: 'start' }
   | { name: 'reading'; fileName: string; progress: number }
-  | { name: 'refused'; fileName: string; message: string }
+  | { name: 'fileError'; fileName: string; message: string }
   | { name: 'review'; draft: ImportDraft }
   | { name: 'saving'; fileName: string; progress: number }
   | { name: 'done'; additions: ImportAdditions; errorCount: number };
@@ -77,7 +77,7 @@ export function useImportFlow(): ImportFlow {
     );
     const rowCount = parsed.trips.length + parsed.abroadPeriods.length + parsed.errors.length;
     if (parsed.fileError || (rowCount === 0 && !parsed.requiredOption)) {
-      setStep({ name: 'refused', fileName, message: parsed.fileError ?? NO_ROWS_MESSAGE });
+      setStep({ name: 'fileError', fileName, message: parsed.fileError ?? NO_ROWS_MESSAGE });
     } else {
       setStep({ name: 'review', draft: { ...source, parsed } });
     }
@@ -88,7 +88,7 @@ export function useImportFlow(): ImportFlow {
     const fileError = findImportFileError(file);
     const text = fileError ? null : await file.readText().catch(() => null);
     if (text === null) {
-      setStep({ name: 'refused', fileName, message: fileError ?? UNREADABLE_FILE_MESSAGE });
+      setStep({ name: 'fileError', fileName, message: fileError ?? UNREADABLE_FILE_MESSAGE });
     } else {
       await parseSource({ fileName, text, answers: {}, purpose: 'personal' });
     }

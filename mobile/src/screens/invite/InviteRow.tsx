@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { ListRow } from '../../components/ListRow';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { getLocalDate } from '../../domain/clock';
 import { formatInviteCode, formatInviteExpiry } from '../../domain/inviteFormat';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
@@ -19,7 +18,7 @@ interface InviteRowProps {
 
 export function InviteRow({ invite, today, onResend, onRevoke }: InviteRowProps): ReactElement {
   const isOnline = useIsOnline();
-  const expiryText = formatInviteExpiry(getLocalDate(Date.parse(invite.expiresAt)), today);
+  const expiryText = formatInviteExpiry(invite.expiresAt, today);
 
   return (
     <>

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Text } from '../../components/Text';
-import { describeInviteExpiry } from '../../domain/inviteExpiry';
+import { formatInviteExpiry } from '../../domain/inviteFormat';
 import type { Action } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
@@ -34,7 +34,7 @@ export function InviteCard({ invite, onAccept, onDecline }: InviteCardProps): Re
         </View>
       </View>
       <Text variant="secondary">
-        Would see {SHARED_DATA_DESCRIPTION}. {describeInviteExpiry(invite.expiresAt, today)}.
+        Would see {SHARED_DATA_DESCRIPTION}. {formatInviteExpiry(invite.expiresAt, today)}.
         {!isOnline && ' Reconnect to answer.'}
       </Text>
       <Columns>

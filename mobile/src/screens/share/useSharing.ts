@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasErrorCode } from '../../api/apiError';
 import type { Invite, Link } from '../../api/types';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSession } from '../../hooks/useSession';
@@ -19,12 +18,6 @@ export interface Sharing {
   acceptInvite(code: string): Promise<void>;
   declineInvite(code: string): Promise<void>;
   removeLink(link: Link): Promise<void>;
-}
-
-function ignoreMissingLink(error: unknown): void {
-  if (!hasErrorCode(error, 'link_not_found')) {
-    throw error;
-  }
 }
 
 /** A traveler's pending invites and active links, reloaded whenever the screen gains focus. */
@@ -59,7 +52,7 @@ export function useSharing(): Sharing {
       showToast({ message: 'Invite declined. Nothing was shared.' });
     },
     async removeLink({ id, professional }) {
-      await api.links.removeLink(id).catch(ignoreMissingLink).finally(refreshLists);
+      await api.links.removeLink(id).finally(refreshLists);
       showToast({ message: `No longer sharing with ${professional.displayName}` });
     },
   };
