@@ -67,6 +67,18 @@ test('narrows the list as a search is typed', async ({ page }) => {
   await expect(getClientRows(page)).toHaveText([/José Núñez/]);
 });
 
+test('shows the addresses of only the clients who have the same name', async ({ page }) => {
+  const { professional } = await createLinkedAccounts();
+  const firstClient = await seedClient(professional, 'José Núñez');
+  const secondClient = await seedClient(professional, 'Jose Nunez');
+
+  await openApp(page, professional);
+
+  await expect(page.getByText(firstClient.email)).toBeVisible();
+  await expect(page.getByText(secondClient.email)).toBeVisible();
+  await expect(getClientRow(page, 'Taylor Brooks')).not.toContainText('@');
+});
+
 test('shows a newly linked client when the tab regains focus', async ({ page }) => {
   const professional = await createProfessional();
   await openApp(page, professional);

@@ -33,6 +33,7 @@ function buildFullClientList() {
       homeState: 'FL',
       homeStateDayCount: 141,
     }),
+    buildClientSummary({ email: 'tbrooks@example.com', tripCount: 9, approachingCount: 1 }),
   ];
   const otherClients = Array.from({ length: 198 }, (_, index) =>
     buildClientSummary({

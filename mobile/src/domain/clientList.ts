@@ -1,3 +1,4 @@
+import { groupItems } from './collections';
 import type { ResidencyStatus } from './residencyStatus';
 
 export const MAX_CLIENT_COUNT = 200;
@@ -63,4 +64,12 @@ export function searchClients<Client extends { displayName: string; email: strin
     const clientText = normalizeSearchText(`${displayName} ${email}`);
     return words.every(word => clientText.includes(word));
   });
+}
+
+/** Returns the clients whose name is also another client's, ignoring case and accents. */
+export function findClientsWithDuplicateName<Client extends { displayName: string }>(
+  clients: readonly Client[],
+): Set<Client> {
+  const clientsByName = groupItems(clients, client => normalizeSearchText(client.displayName));
+  return new Set([...clientsByName.values()].filter(group => group.length > 1).flat());
 }

@@ -7,7 +7,7 @@ import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
-import { searchClients } from '../../domain/clientList';
+import { findClientsWithDuplicateName, searchClients } from '../../domain/clientList';
 import { formatCount } from '../../domain/text';
 import type { Action } from '../../hooks/useAction';
 import { useFileExports } from '../../hooks/useFileExports';
@@ -37,6 +37,7 @@ export function ClientList({
   const isOnline = useIsOnline();
   const { shareAllClientsCsv } = useFileExports();
   const matches = useMemo(() => searchClients(clients, searchText), [clients, searchText]);
+  const clientsWithDuplicateName = useMemo(() => findClientsWithDuplicateName(clients), [clients]);
   const isSearching = searchText.trim() !== '';
 
   const header = (
@@ -48,15 +49,18 @@ export function ClientList({
       <SectionHeading
         title={isSearching ? formatCount(matches.length, 'match', 'matches') : 'Most urgent first'}
         trailing={
-          <Button
-            label="Export all"
-            accessibilityLabel={`Export all clients' days for ${year}`}
-            icon={Share}
-            variant="secondary"
-            size="small"
-            isDisabled={!isOnline}
-            onPress={() => shareAllClientsCsv(year)}
-          />
+          // The file has every client, which a list of matches would not suggest.
+          !isSearching && (
+            <Button
+              label="Export all"
+              accessibilityLabel={`Export all clients' days for ${year}`}
+              icon={Share}
+              variant="secondary"
+              size="small"
+              isDisabled={!isOnline}
+              onPress={() => shareAllClientsCsv(year)}
+            />
+          )
         }
       />
       {matches.length === 0 && (
@@ -79,7 +83,13 @@ export function ClientList({
     <CardList
       header={header}
       items={matches}
-      renderRow={client => <ClientRow client={client} onPress={() => onPressClient(client)} />}
+      renderRow={client => (
+        <ClientRow
+          client={client}
+          showsEmail={clientsWithDuplicateName.has(client)}
+          onPress={() => onPressClient(client)}
+        />
+      )}
       onRefresh={onRefresh}
     />
   );

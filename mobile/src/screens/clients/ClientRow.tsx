@@ -23,13 +23,16 @@ const AVATAR_TONES: Record<ClientStatus, Tone> = {
 
 interface ClientRowProps {
   client: ClientSummary;
+  showsEmail: boolean;
   onPress(): void;
 }
 
-function getAccessibilityLabel(client: ClientSummary, status: ClientStatus): string {
+function getAccessibilityLabel(client: ClientSummary, showsEmail: boolean): string {
+  const status = getClientStatus(client);
   const { reachedCount, approachingCount, homeState, homeStateDayCount } = client;
   return [
     client.displayName,
+    showsEmail && client.email,
     formatCount(client.tripCount, 'trip'),
     reachedCount > 0 && `${reachedCount} ${STATUS_LABELS.reached}`,
     approachingCount > 0 && `${approachingCount} ${STATUS_LABELS.approaching}`,
@@ -41,7 +44,7 @@ function getAccessibilityLabel(client: ClientSummary, status: ClientStatus): str
     .join(', ');
 }
 
-export function ClientRow({ client, onPress }: ClientRowProps): ReactElement {
+export function ClientRow({ client, showsEmail, onPress }: ClientRowProps): ReactElement {
   const { displayName, reachedCount, approachingCount, homeState } = client;
   const isCompact = useIsCompact();
   const status = getClientStatus(client);
@@ -56,15 +59,16 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactElement {
 
   return (
     <Touchable
-      accessibilityLabel={getAccessibilityLabel(client, status)}
+      accessibilityLabel={getAccessibilityLabel(client, showsEmail)}
       onPress={onPress}
       style={styles.row}>
-      <Avatar name={displayName} tone={AVATAR_TONES[status]} />
+      {!isCompact && <Avatar name={displayName} tone={AVATAR_TONES[status]} />}
       <View style={styles.body}>
         <View style={styles.labels}>
           <Text variant="rowTitle" numberOfLines={3}>
             {displayName}
           </Text>
+          {showsEmail && <Text variant="secondary">{client.email}</Text>}
           <Text variant="caption">{formatCount(client.tripCount, 'trip')}</Text>
           {homeState !== null && (
             <Text variant="caption">

@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { RefreshErrorBanner } from '../../components/RefreshErrorBanner';
 import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TravelCalendar } from '../../components/TravelCalendar';
@@ -14,6 +15,7 @@ import { listYears } from '../../domain/dateRange';
 import { formatCount } from '../../domain/text';
 import { filterTrips, type TripFilters } from '../../domain/tripHistory';
 import type { Action } from '../../hooks/useAction';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useToday } from '../../hooks/useToday';
 import type { ClientView, StackScreenProps } from '../routes';
 import type { Client } from './clientCache';
@@ -44,6 +46,7 @@ export function LinkedClientScreen({
   const { travelLog } = client;
   const { trips } = travelLog;
   const today = useToday(client.timeZone);
+  const isCompact = useIsCompact();
   const scrollViewRef = useRef<ScrollView>(null);
   const [openTripId, setOpenTripId] = useState<string | null>(null);
   const openTrip = openTripId !== null && trips.find(trip => trip.id === openTripId);
@@ -74,6 +77,10 @@ export function LinkedClientScreen({
   }
 
   const emptyState = <NoClientTrips trips={trips} year={year} onYearChange={selectYear} />;
+  // TripList has a year filter of its own.
+  const yearPicker = view !== 'trips' && (
+    <YearPicker years={years} year={year} onChange={selectYear} />
+  );
   const header = (
     <>
       <SegmentedControl
@@ -83,6 +90,7 @@ export function LinkedClientScreen({
         onChange={selectedView => navigation.setParams({ view: selectedView })}
       />
       {hasRefreshError && <RefreshErrorBanner onRetry={onRefresh} />}
+      {isCompact && yearPicker && <SectionHeading title="Tax year" trailing={yearPicker} />}
     </>
   );
 
@@ -92,8 +100,7 @@ export function LinkedClientScreen({
       subtitle={`Read-only · ${formatCount(tripCount, 'trip')}`}
       offlineHint="Reconnect to export."
       onBack={navigation.goBack}
-      // TripList has a year filter of its own.
-      actions={view !== 'trips' && <YearPicker years={years} year={year} onChange={selectYear} />}
+      actions={!isCompact && yearPicker}
       isScrollable={view !== 'trips'}
       scrollViewRef={scrollViewRef}
       onRefresh={onRefresh}
