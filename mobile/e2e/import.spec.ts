@@ -4,12 +4,15 @@ import {
   confirmImport,
   createTraveler,
   expect,
+  getButton,
+  getServerSettings,
   getStateRow,
   listServerTrips,
   MESSY_CSV,
   openImport,
   restartApp,
   type Schemas,
+  seedSettings,
   test,
 } from './support';
 
@@ -47,6 +50,29 @@ test('counts the days of an imported messy file on the Dashboard', async ({ page
 
   await expect(getStateRow(page, 'New York')).toHaveAccessibleName(/, 18 of 183 days/);
   await expect(getStateRow(page, 'Florida')).toHaveAccessibleName(/, 161 of 183 days/);
+});
+
+test('marks the home state in the preview', async ({ page }) => {
+  const traveler = await createTraveler();
+  await seedSettings(traveler, { homeState: 'FL' });
+  await openImport(page, traveler);
+
+  await chooseImportFile(page, MESSY_CSV);
+
+  await expect(page.getByText('· Home')).toHaveText('Florida · Home');
+});
+
+test('saves a home state that is chosen after an import', async ({ page }) => {
+  const traveler = await createTraveler();
+  await openImport(page, traveler);
+  await chooseImportFile(page, MESSY_CSV);
+  await confirmImport(page);
+
+  await getButton(page, 'Home state, Not set').click();
+  await page.getByRole('radio', { name: 'Florida' }).click();
+
+  await expect(getButton(page, 'Home state, Florida')).toBeVisible();
+  await expect.poll(() => getServerSettings(traveler)).toMatchObject({ homeState: 'FL' });
 });
 
 test('finds nothing to add in a file that was already imported with a chosen purpose', async ({

@@ -13,6 +13,7 @@ import type { Action } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToday } from '../../hooks/useToday';
 import type { StackNavigation } from '../routes';
+import { HomeStatePrompt } from './HomeStatePrompt';
 import { ImportLayout } from './ImportLayout';
 
 interface DoneStepProps {
@@ -50,6 +51,7 @@ export function DoneStep({ additions, errorCount, onChooseFile }: DoneStepProps)
           message="Fix the errors in your spreadsheet and import it again. Trips you already have are skipped."
         />
       )}
+      <HomeStatePrompt />
     </ImportLayout>
   );
 }

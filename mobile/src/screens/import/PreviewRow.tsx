@@ -14,6 +14,7 @@ import { STATE_NAMES } from '../../domain/states';
 import { formatCount } from '../../domain/text';
 import { PURPOSE_LABELS, type TripFields } from '../../domain/trip';
 import type { StateDayCount } from '../../domain/tripImport';
+import { useRecords } from '../../hooks/useTraveler';
 import { spacing, statusTones } from '../../theme';
 import type { PreviewEntry } from './previewItems';
 
@@ -24,10 +25,14 @@ function DayCountRow({
   thresholdDays,
   status,
 }: StateDayCount): ReactElement {
+  const { homeState } = useRecords();
   return (
     <View accessible style={styles.dayCountRow}>
       <View style={styles.line}>
-        <Text variant="rowTitle">{STATE_NAMES[state]}</Text>
+        <Text variant="rowTitle">
+          {STATE_NAMES[state]}
+          {state === homeState && ' · Home'}
+        </Text>
         <StatusTag status={status} />
       </View>
       <ProgressBar
