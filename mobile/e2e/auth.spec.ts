@@ -57,6 +57,16 @@ test.describe('sign-in', () => {
   });
 });
 
+test('keeps the typed address on a switch from Sign in to Create account', async ({ page }) => {
+  await getButton(page, 'Sign in').click();
+  await getField(page, 'Email').fill('rivera@example.com');
+
+  await page.getByRole('link', { name: 'Create account' }).click();
+  await getField(page, 'Name').waitFor();
+
+  await expect(getField(page, 'Email')).toHaveValue('rivera@example.com');
+});
+
 test('reports an address that already has an account', async ({ page }) => {
   await submitSignUp(page, traveler);
 

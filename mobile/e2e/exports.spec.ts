@@ -58,6 +58,16 @@ test('exports an unsynced trip of the chosen year while offline', async ({ page 
   expect((await saveSharedFile(page)).text).toContain('"2024-05-01","2024-05-03","OH"');
 });
 
+test('preselects the latest year with a trip when the current year has none', async ({ page }) => {
+  const traveler = await createTraveler();
+  await seedTrips(traveler, [{ startDate: '2023-12-30', endDate: '2024-01-02' }]);
+  await openShareTab(page, traveler);
+
+  await getRecordsRow(page, 'Export CSV').click();
+
+  await expect(getExportButton(page)).toHaveAccessibleName('Export 2024');
+});
+
 test('refuses a CSV before the first sync', async ({ page }) => {
   await page.route(/\/trips\?/, route => route.abort());
   await openShareTab(page, await createTraveler());

@@ -32,7 +32,7 @@ export type StackParams = {
   // Signed out
   Welcome: undefined;
   SignIn: { email?: string } | undefined;
-  CreateAccount: undefined;
+  CreateAccount: { email?: string } | undefined;
   ResetPassword: { email?: string } | undefined;
   NewPassword: { email: string };
 

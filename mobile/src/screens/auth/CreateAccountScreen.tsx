@@ -17,10 +17,16 @@ import { SwitchFormLink } from './SwitchFormLink';
 
 export function CreateAccountScreen({
   navigation,
+  route,
 }: StackScreenProps<'CreateAccount'>): ReactElement {
   const { auth } = useRuntime();
   const form = useForm<Schemas['SignUpRequest']>({
-    defaultValues: { role: 'traveler', displayName: '', email: '', password: '' },
+    defaultValues: {
+      role: 'traveler',
+      displayName: '',
+      email: route.params?.email ?? '',
+      password: '',
+    },
   });
   const { control } = form;
   const roleField = useController({ control, name: 'role' }).field;

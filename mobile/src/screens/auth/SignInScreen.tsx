@@ -24,7 +24,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         <SwitchFormLink
           question="New to Stayline?"
           label="Create account"
-          onPress={() => navigation.replace('CreateAccount')}
+          onPress={() => navigation.replace('CreateAccount', { email: form.getValues('email') })}
         />
       }>
       <FormTextField

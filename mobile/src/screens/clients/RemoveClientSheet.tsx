@@ -32,7 +32,7 @@ export function RemoveClientSheet({ client, onClose }: RemoveClientSheetProps): 
   return (
     <ConfirmSheet
       title="Remove this client?"
-      message={`You'll lose access to the trips and day counts of ${client.displayName} right away. They keep all their records. To see them again, you'll need to send a new invite.`}
+      message={`${client.displayName} keeps all their records, and you lose access right away. To see their trips again, send a new invite.`}
       confirmLabel="Remove client"
       cancelLabel="Keep client"
       isDestructive

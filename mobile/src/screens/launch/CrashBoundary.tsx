@@ -24,7 +24,7 @@ export class CrashBoundary extends Component<PropsWithChildren, CrashBoundarySta
           icon={TriangleAlert}
           tone="danger"
           title="Something went wrong"
-          message="Everything you saved is safe. Restart Stayline to carry on."
+          message="Everything you saved is safe. Restart Stayline to continue."
           action={{ label: 'Restart', onPress: () => this.setState({ hasCrashed: false }) }}
         />
       </LaunchLayout>

@@ -8,7 +8,7 @@ import { UnsyncedChangesBanner } from '../account/UnsyncedChangesBanner';
 
 const MESSAGES_BY_ROLE = {
   traveler:
-    'Your trips stay in your account. This phone stops tracking and warning you, and its copy is removed.',
+    'Your trips stay in your account and are removed from this phone. Tracking and warnings stop here.',
   professional: 'Your clients stay linked to your account. Sign in again to see them.',
 };
 
@@ -23,7 +23,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       title="Sign out?"
       message={
         hasUnsyncedChanges
-          ? `Signing out clears this phone. You will lose ${formatCount(changeCount, 'change')} saved only here.`
+          ? `You will lose ${formatCount(changeCount, 'change')} saved only on this phone.`
           : MESSAGES_BY_ROLE[user.role]
       }
       confirmLabel={hasUnsyncedChanges ? 'Sign out anyway' : 'Sign out'}

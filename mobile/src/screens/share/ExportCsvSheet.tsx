@@ -8,8 +8,7 @@ export function ExportCsvSheet({ onClose }: { onClose(): void }): ReactElement {
   const { syncWorker } = useTraveler();
   const { shareTripsCsv } = useFileExports();
   const firstSyncBlocker: ExportBlocker = {
-    message:
-      "Your saved trips haven't reached this phone yet, so the file could miss some. Connect to load them.",
+    message: "Your saved trips haven't reached this phone yet. Connect to load them.",
     action: { label: 'Retry', onPress: syncWorker.syncNow },
   };
 

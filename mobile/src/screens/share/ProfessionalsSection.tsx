@@ -33,7 +33,7 @@ export function ProfessionalsSection({
         <Banner
           tone="warning"
           icon={CloudAlert}
-          message="Couldn't check for invites, or who can see your trips."
+          message="Couldn't load your invites and tax professionals."
           action={{ label: 'Retry', onPress: refreshLists }}
         />
       )}

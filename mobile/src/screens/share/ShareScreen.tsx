@@ -36,7 +36,7 @@ export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactEleme
       title="Share"
       subtitle="Read-only, and only with your consent"
       onRefresh={sharing.refreshLists}>
-      <ConfirmEmailBanner message="Then your invites appear here. A code works either way." />
+      <ConfirmEmailBanner message="Then invites sent to you appear here." />
       {invites.length > 0 && (
         <Section label={invites.length === 1 ? 'Pending invite' : 'Pending invites'}>
           {invites.map(invite => (

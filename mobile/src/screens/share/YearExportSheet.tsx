@@ -43,6 +43,11 @@ function listYearOptions(
   }));
 }
 
+/** Returns the latest year up to `currentYear` that has a trip. */
+function getDefaultYear({ trips }: TravelLog, currentYear: number): number {
+  return listYears(trips).find(year => year <= currentYear) ?? currentYear;
+}
+
 function describeExportError(error: unknown): string {
   if (error instanceof UnsyncedChangesError) {
     return `${formatCount(error.changeCount, 'change')} on this phone couldn't be sent, so the file would be incomplete. Check your connection and try again.`;
@@ -62,9 +67,11 @@ export function YearExportSheet({
   const { colors } = useTheme();
   const records = useRecords();
   const currentYear = getYear(useToday());
-  const [year, setYear] = useState(currentYear);
+  const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const yearOptions = useMemo(() => listYearOptions(records, currentYear), [records, currentYear]);
+  const defaultYear = useMemo(() => getDefaultYear(records, currentYear), [records, currentYear]);
+  const year = selectedYear ?? defaultYear;
 
   async function exportYear(): Promise<void> {
     setErrorMessage(null);
@@ -95,7 +102,7 @@ export function YearExportSheet({
       ) : (
         <Text color={colors.textSecondary}>{description}</Text>
       )}
-      <OptionList options={yearOptions} value={year} onSelect={setYear} />
+      <OptionList options={yearOptions} value={year} onSelect={setSelectedYear} />
     </BottomSheet>
   );
 }
