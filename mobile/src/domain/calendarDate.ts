@@ -1,6 +1,7 @@
 /** A date with no time or zone, as `YYYY-MM-DD`. String order equals date order. */
 export type CalendarDate = string;
 
+export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 

@@ -1,12 +1,16 @@
-import { buildDate, type CalendarDate, getDaysInMonth, getWeekday } from './calendarDate';
+import {
+  buildDate,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getDaysInMonth,
+  getWeekday,
+} from './calendarDate';
 import { splitIntoChunks } from './collections';
 import { containsDate, type DateRange, hasOverlap, listDates } from './dateRange';
 import { isHigherStatus } from './residencyStatus';
 import { type StateSummary, summarizeStates } from './stateSummary';
 import type { AbroadPeriod, TravelLog } from './travelLog';
 import type { Stay, Trip } from './trip';
-
-const DAYS_PER_WEEK = 7;
 
 export interface CalendarRecords {
   travelLog: TravelLog;

@@ -1,8 +1,7 @@
-import { type CalendarDate, getWeekday } from './calendarDate';
+import { type CalendarDate, DAYS_PER_WEEK, getWeekday } from './calendarDate';
 import { countDays, type DateRange, findGaps, listDates, sumDays } from './dateRange';
 import type { TripFields } from './trip';
 
-const DAYS_PER_WEEK = 7;
 const SUNDAY = 0;
 const SATURDAY = 6;
 

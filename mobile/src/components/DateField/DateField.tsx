@@ -13,6 +13,8 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+export const MIN_DATE_FIELD_WIDTH = 152;
+
 export interface DateFieldHandle {
   openPicker(): void;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Columns } from '../../components/Columns';
-import { DateField } from '../../components/DateField';
+import { DateField, MIN_DATE_FIELD_WIDTH } from '../../components/DateField';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { FieldError } from '../../components/Field';
 import { Screen } from '../../components/Screen';
@@ -9,8 +9,6 @@ import { type CalendarDate, getLaterDate } from '../../domain/calendarDate';
 import { countDays, type DateRange } from '../../domain/dateRange';
 import { formatCount } from '../../domain/text';
 import type { DateRangeForm } from './useDateRangeForm';
-
-const MIN_DATE_FIELD_WIDTH = 152;
 
 interface DateRangeScreenProps {
   title: string;

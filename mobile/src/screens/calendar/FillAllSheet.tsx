@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { List } from '../../components/List';
 import { StatusTag } from '../../components/StatusTag';
 import { Text } from '../../components/Text';
+import { ToggleRow } from '../../components/ToggleRow';
 import { ExpandableList, GapRow } from '../../components/TravelCalendar';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { findCommute } from '../../domain/commute';
@@ -16,7 +18,6 @@ import { STATE_NAMES } from '../../domain/states';
 import { formatCount } from '../../domain/text';
 import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { spacing } from '../../theme';
-import { CommuteField } from './CommuteField';
 import { RecentStateSheet } from './RecentStateSheet';
 import { useCalendarActions } from './useCalendarActions';
 
@@ -58,12 +59,14 @@ export function FillAllSheet({ gaps, year, today, onClose }: FillAllSheetProps):
       onConfirm={() => fillRanges(ranges, homeState)}
       onClose={onClose}>
       {commute && (
-        <CommuteField
-          workState={commute.state}
-          homeState={homeState}
-          isOn={isCommuter}
-          onChange={setIsCommuter}
-        />
+        <List>
+          <ToggleRow
+            title={`I commute to ${STATE_NAMES[commute.state]}`}
+            description={`Also count each of those days for ${stateName}`}
+            isOn={isCommuter}
+            onChange={setIsCommuter}
+          />
+        </List>
       )}
       <Card accessible style={styles.forecast}>
         <View style={styles.figures}>

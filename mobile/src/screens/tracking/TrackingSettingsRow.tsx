@@ -1,8 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '../../components/ListRow';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useToday } from '../../hooks/useToday';
 import { useTraveler } from '../../hooks/useTraveler';
 import { spacing } from '../../theme';
@@ -23,17 +22,12 @@ export function TrackingSettingsRow(): ReactElement {
 
   return (
     <>
-      <ListRow
+      <ToggleRow
         icon={LocateFixed}
         title={TITLE}
         description={describeTracking(tracking, today)}
-        trailing={
-          <Toggle
-            accessibilityLabel={TITLE}
-            isOn={tracking.enabledAtMs !== null}
-            onChange={isOn => (isOn ? setIsSheetOpen(true) : tracker.disableTracking())}
-          />
-        }
+        isOn={tracking.enabledAtMs !== null}
+        onChange={isOn => (isOn ? setIsSheetOpen(true) : tracker.disableTracking())}
       />
       {problem && (
         <View style={styles.problem}>

@@ -1,15 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Columns } from '../../components/Columns';
-import { DateField, type DateFieldHandle } from '../../components/DateField';
+import { DateField, type DateFieldHandle, MIN_DATE_FIELD_WIDTH } from '../../components/DateField';
 import { FieldError } from '../../components/Field';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { DateRange } from '../../domain/dateRange';
 import { getAllowedDateRange } from '../../domain/tripValidation';
 import { useToday } from '../../hooks/useToday';
 import type { TripForm } from './useTripForm';
-
-const MIN_DATE_FIELD_WIDTH = 152;
 
 interface DateFieldsProps {
   form: TripForm;

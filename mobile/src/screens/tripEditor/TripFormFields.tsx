@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
+import { List } from '../../components/List';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormTextField } from '../../components/TextField';
+import { ToggleRow } from '../../components/ToggleRow';
 import type { TravelLog } from '../../domain/travelLog';
 import { PURPOSE_OPTIONS } from '../../domain/trip';
 import { spacing } from '../../theme';
@@ -14,7 +16,6 @@ import { TripEffect } from './TripEffect';
 import { useScrollToError } from './useScrollToError';
 import type { TripForm } from './useTripForm';
 import type { WeekdaysOption } from './useWeekdaysOption';
-import { WeekdaysField } from './WeekdaysField';
 
 interface TripFormFieldsProps {
   form: TripForm;
@@ -48,7 +49,20 @@ export function TripFormFields({
       <View ref={registerGroup('dates')} style={styles.group}>
         <DateFields form={form} hasInitialEndDate={hasInitialEndDate} />
       </View>
-      {weekdaysOption.isAvailable && <WeekdaysField option={weekdaysOption} />}
+      {weekdaysOption.isAvailable && (
+        <List>
+          <ToggleRow
+            title="Weekdays only"
+            description={
+              weekdaysOption.isOn
+                ? 'Saves a trip for each week, with any income split by days'
+                : 'Skip weekends if you commute'
+            }
+            isOn={weekdaysOption.isOn}
+            onChange={weekdaysOption.setIsOn}
+          />
+        </List>
+      )}
       <TripEffect
         control={control}
         travelLog={travelLog}
