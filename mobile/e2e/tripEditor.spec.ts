@@ -14,6 +14,7 @@ import {
   pickState,
   pressSaveTrip,
   saveTrip,
+  selectYear,
   test,
 } from './support';
 
@@ -50,6 +51,15 @@ test('shows the effect of a trip in each year before it is saved', async ({ page
     page.getByText('This trip takes New York from Approaching to Reached.'),
   ).toBeVisible();
   await expect(page.getByText('Adds 4 days to New York in 2027')).toBeVisible();
+});
+
+test('starts a new trip in the year that the Dashboard shows', async ({ page }) => {
+  await openDashboardInSeptember(page, await createTraveler());
+  await selectYear(page, 2025);
+
+  await openNewTrip(page);
+
+  await expect(page.getByRole('button', { name: 'Start date: Jan 1, 2025' })).toBeVisible();
 });
 
 test('lists recent states first in the state picker', async ({ page }) => {

@@ -73,3 +73,8 @@ export function getEarlierDate(first: CalendarDate, second: CalendarDate): Calen
 export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
 }
+
+/** The date on which a form starts when it is opened from a view of `year`. */
+export function getDefaultDate(year: number, today: CalendarDate): CalendarDate {
+  return year === getYear(today) ? today : buildDate(year, 1, 1);
+}

@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { AbroadSection, DaySheet, GapSection, MonthCard } from '../../components/TravelCalendar';
-import { buildDate, type CalendarDate, getYear } from '../../domain/calendarDate';
+import { type CalendarDate, getDefaultDate } from '../../domain/calendarDate';
 import type { CalendarDay } from '../../domain/calendarMonth';
 import { type Gap, listGaps } from '../../domain/gaps';
 import type { TripExtension } from '../../domain/stayConfirmation';
@@ -75,9 +75,7 @@ export function CalendarView({ year, onYearChange }: CalendarViewProps): ReactEl
   }
 
   function openAbroadEditor(): void {
-    navigation.navigate('AbroadEditor', {
-      initialDate: year === getYear(today) ? today : buildDate(year, 1, 1),
-    });
+    navigation.navigate('AbroadEditor', { initialDate: getDefaultDate(year, today) });
   }
 
   return (

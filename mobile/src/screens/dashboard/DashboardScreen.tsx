@@ -14,6 +14,7 @@ import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { DetectedDaysBanner } from '../detectedDays/DetectedDaysBanner';
 import type { TabScreenProps } from '../routes';
 import { TrackingStoppedBanner } from '../tracking/TrackingStoppedBanner';
+import { useOpenNewTrip } from '../tripEditor/useOpenNewTrip';
 import { FailedChangesBanner } from '../trips/FailedChangesBanner';
 import { EmptyDashboard } from './EmptyDashboard';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
@@ -31,7 +32,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
     () => listYears([...records.trips, ...detectedStays], [year, currentYear, currentYear - 1]),
     [records.trips, detectedStays, year, currentYear],
   );
-  const openTripEditor = (): void => navigation.navigate('TripEditor');
+  const openNewTrip = useOpenNewTrip(year);
 
   return (
     <Screen
@@ -45,7 +46,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
             year={year}
             onChange={selectedYear => navigation.setParams({ year: selectedYear })}
           />
-          <AddTripButton onPress={openTripEditor} />
+          <AddTripButton onPress={openNewTrip} />
         </>
       }>
       <FailedChangesBanner />
@@ -63,7 +64,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
           emptyState={
             <EmptyDashboard
               year={year}
-              onAddTrip={openTripEditor}
+              onAddTrip={openNewTrip}
               onImport={() => navigation.navigate('Import')}
             />
           }

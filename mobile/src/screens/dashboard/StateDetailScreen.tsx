@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { useRecords } from '../../hooks/useTraveler';
 import type { StackScreenProps, TabParams } from '../routes';
 import { ThresholdSheet } from '../settings/ThresholdSheet';
+import { useOpenNewTrip } from '../tripEditor/useOpenNewTrip';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
 export function StateDetailScreen({
@@ -20,6 +21,7 @@ export function StateDetailScreen({
   const records = useRecords();
   const detectedStays = useDetectedStays();
   const today = useToday();
+  const openNewTrip = useOpenNewTrip(year, state);
   const [isThresholdSheetOpen, setIsThresholdSheetOpen] = useState(false);
   const tripCount = useMemo(
     () => listStateTrips(records.trips, state, year).length,
@@ -35,11 +37,7 @@ export function StateDetailScreen({
       title={STATE_NAMES[state]}
       subtitle={`${year} · ${formatCount(tripCount, 'trip')}`}
       onBack={navigation.goBack}
-      actions={
-        <AddTripButton
-          onPress={() => navigation.navigate('TripEditor', { initialFields: { state } })}
-        />
-      }>
+      actions={<AddTripButton onPress={openNewTrip} />}>
       <IncompleteCountsBanner />
       <StateDetail
         travelLog={records}

@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { CalendarView } from '../calendar/CalendarView';
 import type { TabParams, TabScreenProps } from '../routes';
+import { useOpenNewTrip } from '../tripEditor/useOpenNewTrip';
 import { FailedChangesBanner } from './FailedChangesBanner';
 import { TripHistory } from './TripHistory';
 
@@ -24,6 +25,7 @@ export function TripsScreen({ navigation, route }: TabScreenProps<'Trips'>): Rea
   const { view = 'list', year = currentYear, state = null, scrollTarget } = route.params ?? {};
   const isCalendar = view === 'calendar';
   const calendarYear = year ?? currentYear;
+  const openNewTrip = useOpenNewTrip(year);
 
   const subtitle = useMemo(() => {
     const filters = isCalendar ? { year: calendarYear, state: null } : { year, state };
@@ -50,7 +52,7 @@ export function TripsScreen({ navigation, route }: TabScreenProps<'Trips'>): Rea
     <Screen
       title="Trips"
       subtitle={hasCompletedFirstSync ? subtitle : undefined}
-      actions={<AddTripButton onPress={() => navigation.navigate('TripEditor')} />}
+      actions={<AddTripButton onPress={openNewTrip} />}
       isScrollable={isCalendar}
       onRefresh={syncWorker.syncNow}>
       {isCalendar ? (
