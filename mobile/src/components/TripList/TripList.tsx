@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
@@ -68,6 +69,7 @@ export function TripList<Item extends ListedTrip>({
   const { year, state } = filters;
   const scrollProps = useScrollProps(onRefresh);
   const listRef = useRef<FlashListRef<HistoryRow<Item>>>(null);
+  useScrollToTop(listRef);
   const [swipedTripId, setSwipedTripId] = useState<string | null>(null);
   const rows = useMemo(() => buildHistoryRows(trips, { year, state }), [trips, year, state]);
   const getStatus = useTripStatus(travelLog, year, today);

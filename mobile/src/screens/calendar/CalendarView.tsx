@@ -80,13 +80,14 @@ export function CalendarView({ year, onYearChange }: CalendarViewProps): ReactEl
 
   return (
     <>
+      {!records.hasCompletedFirstSync && <FirstSyncNotice />}
       <MonthCard
         {...calendarProps}
         onYearChange={onYearChange}
         onOpenDay={day => setOpenSheet({ type: 'day', day })}
         onAddTrip={addTrip}
       />
-      {records.hasCompletedFirstSync ? (
+      {records.hasCompletedFirstSync && (
         <GapSection
           {...calendarProps}
           onFillGap={gap => setOpenSheet({ type: 'fillGap', gap })}
@@ -95,8 +96,6 @@ export function CalendarView({ year, onYearChange }: CalendarViewProps): ReactEl
             <FillAllRow gaps={gaps} onPress={() => setOpenSheet({ type: 'fillAll' })} />
           )}
         </GapSection>
-      ) : (
-        <FirstSyncNotice />
       )}
       <AbroadSection
         abroadPeriods={records.abroadPeriods}

@@ -31,12 +31,16 @@ export function FillGapSheet({ gap, onChooseDates, onClose }: FillGapSheetProps)
     );
   }
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={
+        dayCount > 1 && (
+          <Button label="Fill in only some days" variant="secondary" onPress={onChooseDates} />
+        )
+      }>
       <Text variant="secondary">{`Where were you ${dayCount > 1 ? `for these ${dayCount} days` : 'on this day'}?`}</Text>
       <FillOptions gap={gap} onChooseState={() => setIsChoosingState(true)} onFilled={onClose} />
-      {dayCount > 1 && (
-        <Button label="Fill in only some days" variant="secondary" onPress={onChooseDates} />
-      )}
     </BottomSheet>
   );
 }

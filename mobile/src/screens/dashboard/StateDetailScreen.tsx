@@ -1,5 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AddTripButton } from '../../components/AddTripButton';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StateDetail } from '../../components/StateDetail';
 import { listStateTrips } from '../../domain/stateBreakdown';
@@ -13,6 +16,9 @@ import { ThresholdSheet } from '../settings/ThresholdSheet';
 import { useOpenNewTrip } from '../tripEditor/useOpenNewTrip';
 import { IncompleteCountsBanner } from './IncompleteCountsBanner';
 
+// Fits Back, "Massachusetts" and "+ Trip" on one line.
+const MIN_FULL_HEADER_WIDTH = 375;
+
 export function StateDetailScreen({
   navigation,
   route,
@@ -21,6 +27,7 @@ export function StateDetailScreen({
   const records = useRecords();
   const detectedStays = useDetectedStays();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
   const openNewTrip = useOpenNewTrip(year, state);
   const [isThresholdSheetOpen, setIsThresholdSheetOpen] = useState(false);
   const tripCount = useMemo(
@@ -34,10 +41,16 @@ export function StateDetailScreen({
 
   return (
     <Screen
-      title={STATE_NAMES[state]}
+      title={isNarrow && state === 'DC' ? state : STATE_NAMES[state]}
       subtitle={`${year} · ${formatCount(tripCount, 'trip')}`}
       onBack={navigation.goBack}
-      actions={<AddTripButton onPress={openNewTrip} />}>
+      actions={
+        isNarrow ? (
+          <IconButton icon={Plus} accessibilityLabel="Add trip" onPress={openNewTrip} />
+        ) : (
+          <AddTripButton onPress={openNewTrip} />
+        )
+      }>
       <IncompleteCountsBanner />
       <StateDetail
         travelLog={records}

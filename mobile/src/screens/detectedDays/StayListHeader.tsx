@@ -33,7 +33,7 @@ export function StayListHeader({ stays, selection, today }: StayListHeaderProps)
         <Banner
           tone={warnings.length > 0 ? warningTone : 'success'}
           icon={warnings.length > 0 ? TriangleAlert : House}
-          title="With every day confirmed"
+          title="If you confirm all of them"
           message={describeAlerts(rises)}
         />
       )}
