@@ -120,6 +120,15 @@ test('calendar with many gaps', async ({ page }) => {
   await captureState(page, 'calendar-many-gaps');
 });
 
+test('calendar fill all for a commuter', async ({ page }) => {
+  await openCalendarInSeptember(page, await createCommuter());
+  await getButton(page, /^Fill all gaps/).click();
+  await page.getByRole('switch', { name: 'I commute to New York' }).click();
+  await getButton(page, 'Fill 267 days').waitFor();
+
+  await captureState(page, 'calendar-fill-all-commuter');
+});
+
 test('calendar with everything logged', async ({ page }) => {
   const account = await createTraveler();
   await seedTrips(account, [

@@ -64,6 +64,16 @@ test('trip that crosses New Year', async ({ page }) => {
   await captureState(page, 'trip-editor-new-year');
 });
 
+test('trip on weekdays only', async ({ page }) => {
+  await openSampleHistory(page);
+  await openNewTrip(page);
+  await fillTrip(page, { state: 'CT', startDate: '2026-08-01', endDate: '2026-08-31' });
+  await page.getByRole('switch', { name: 'Weekdays only' }).click();
+  await page.getByText('Adds 21 days to Connecticut').waitFor();
+
+  await captureState(page, 'trip-editor-weekdays');
+});
+
 test('trip prefilled from detected days', async ({ page }) => {
   const account = await openSampleHistory(page);
   await seedDetectedStay(account, { state: 'CO', startDate: '2026-09-23', endDate: '2026-09-24' });
