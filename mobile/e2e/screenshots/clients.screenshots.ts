@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { DevLogin } from '../../dev/panel/devApi';
+import { MAX_CLIENT_COUNT } from '../../src/domain/clientList';
 import { buildClientSummary } from '../../test/clientBuilders';
 import {
   callApi,
@@ -35,7 +36,7 @@ function buildFullClientList() {
     }),
     buildClientSummary({ email: 'tbrooks@example.com', tripCount: 9, approachingCount: 1 }),
   ];
-  const otherClients = Array.from({ length: 198 }, (_, index) =>
+  const otherClients = Array.from({ length: MAX_CLIENT_COUNT - urgentClients.length }, (_, index) =>
     buildClientSummary({
       displayName: `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
       tripCount: (index * 7 + 12) % 67,

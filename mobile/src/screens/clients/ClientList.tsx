@@ -49,7 +49,7 @@ export function ClientList({
       <SectionHeading
         title={isSearching ? formatCount(matches.length, 'match', 'matches') : 'Most urgent first'}
         trailing={
-          // The file has every client, which a list of matches would not suggest.
+          // Hidden during a search, because the file is not limited to the matches.
           !isSearching && (
             <Button
               label="Export all"

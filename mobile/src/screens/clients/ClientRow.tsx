@@ -49,7 +49,7 @@ export function ClientRow({ client, showsEmail, onPress }: ClientRowProps): Reac
   const isCompact = useIsCompact();
   const status = getClientStatus(client);
   const tags = (
-    <View style={[styles.tags, isCompact && styles.compactTags]}>
+    <View style={[styles.tags, (isCompact || showsEmail) && styles.fullWidthTags]}>
       {reachedCount > 0 && <StatusTag status="reached" stateCount={reachedCount} />}
       {approachingCount > 0 && <StatusTag status="approaching" stateCount={approachingCount} />}
       {status === 'safe' && <StatusTag status="safe" />}
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   labels: { flexBasis: '45%', flexGrow: 1, gap: spacing.xxs },
   tags: { alignItems: 'flex-end', gap: spacing.xs },
-  compactTags: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
+  fullWidthTags: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
 });

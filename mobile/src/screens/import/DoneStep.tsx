@@ -35,13 +35,7 @@ export function DoneStep({ additions, errorCount, onChooseFile }: DoneStepProps)
   }
 
   return (
-    <ImportLayout
-      footer={
-        <>
-          <Button label="See your days" onPress={openDashboard} />
-          <Button label="Import another file" variant="link" onPress={onChooseFile} />
-        </>
-      }>
+    <ImportLayout footer={<Button label="See your days" onPress={openDashboard} />}>
       <EmptyState icon={CircleCheck} title="Import complete" message={message} />
       {errorCount > 0 && (
         <Banner
@@ -52,6 +46,7 @@ export function DoneStep({ additions, errorCount, onChooseFile }: DoneStepProps)
         />
       )}
       <HomeStatePrompt />
+      <Button label="Import another file" variant="link" onPress={onChooseFile} />
     </ImportLayout>
   );
 }
