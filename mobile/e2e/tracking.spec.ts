@@ -98,7 +98,7 @@ test('warns that access only while using the app can miss days', async ({ page }
   await requestTracking(page);
 
   await expect(getTrackingToggle(page)).toBeChecked();
-  await expect(page.getByText('Only while using').last()).toBeVisible();
+  await expect(page.getByText('Days can be missed').last()).toBeVisible();
 });
 
 test('says on the Dashboard that the permission was withdrawn, until it is back', async ({

@@ -6,6 +6,7 @@ import {
   editTripCity,
   expect,
   getDeviceYear,
+  getButton,
   getTripRow,
   listServerTrips,
   openTripsTab,
@@ -28,12 +29,8 @@ const PAST_TRIP = {
   endDate: `${YEAR - 1}-08-02`,
 } as const;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function filterByState(page: Page, stateName: string) {
-  await pressButton(page, 'State filter: All states');
+  await getButton(page, 'State filter: All states').click();
   await page.getByRole('radio', { name: stateName }).click();
 }
 
@@ -50,7 +47,7 @@ test('offers all trips when none matches the filters', async ({ page }) => {
   await openTripsTab(page, [NEW_YORK_TRIP, PAST_TRIP]);
   await filterByState(page, 'Ohio');
 
-  await pressButton(page, 'Show all trips');
+  await getButton(page, 'Show all trips').click();
 
   await expect(getTripRow(page, NEW_YORK_TRIP)).toBeVisible();
   await expect(getTripRow(page, PAST_TRIP)).toBeVisible();
@@ -79,7 +76,7 @@ test('Undo restores a trip whose deletion has synced', async ({ page }) => {
   await deleteTripBySwipe(page, NEW_YORK_TRIP);
   await expect.poll(() => listServerTrips(account)).toEqual([]);
 
-  await pressButton(page, 'Undo');
+  await getButton(page, 'Undo').click();
 
   await expect(getTripRow(page, NEW_YORK_TRIP)).toBeVisible();
   await expect.poll(() => listServerTrips(account)).toMatchObject([NEW_YORK_TRIP]);
@@ -96,10 +93,10 @@ test.describe('a conflict', () => {
       await updateServerTrip(account, { city: 'Buffalo' });
       await editTripCity(page, NEW_YORK_TRIP, 'Albany');
       await page.context().setOffline(false);
-      await pressButton(page, 'Compare versions');
+      await getButton(page, 'Compare versions').click();
       await expect(page.getByRole('dialog')).toHaveText(/Albany.*Buffalo/);
 
-      await pressButton(page, buttonName);
+      await getButton(page, buttonName).click();
 
       await expect(getTripRow(page, NEW_YORK_TRIP)).not.toContainText(/conflict|not synced/);
       await expect(getTripRow(page, NEW_YORK_TRIP)).toContainText(expectedCity);
@@ -114,8 +111,8 @@ test.describe('a conflict', () => {
     await editTripCity(page, NEW_YORK_TRIP, 'Albany');
     await context.setOffline(false);
 
-    await pressButton(page, 'Compare versions');
-    await pressButton(page, "Keep this phone's version");
+    await getButton(page, 'Compare versions').click();
+    await getButton(page, "Keep this phone's version").click();
 
     await expect.poll(() => listServerTrips(account)).toMatchObject([{ city: 'Albany' }]);
   });
@@ -127,8 +124,8 @@ test.describe('a conflict', () => {
     await deleteTripBySwipe(page, NEW_YORK_TRIP);
     await context.setOffline(false);
 
-    await pressButton(page, 'Compare versions');
-    await pressButton(page, "Keep this phone's version");
+    await getButton(page, 'Compare versions').click();
+    await getButton(page, "Keep this phone's version").click();
 
     await expect.poll(() => listServerTrips(account)).toEqual([]);
   });
@@ -146,7 +143,7 @@ test.describe('a trip that the server rejected', () => {
   test('is sent again after Edit', async ({ page }) => {
     const account = await addRejectedTrip(page);
 
-    await pressButton(page, 'Edit');
+    await getButton(page, 'Edit').click();
     await saveTrip(page);
 
     await expect.poll(() => listServerTrips(account)).toMatchObject([NEW_YORK_TRIP]);
@@ -155,8 +152,8 @@ test.describe('a trip that the server rejected', () => {
   test('is removed by Discard', async ({ page }) => {
     await addRejectedTrip(page);
 
-    await pressButton(page, 'Discard');
-    await pressButton(page, 'Discard change');
+    await getButton(page, 'Discard').click();
+    await getButton(page, 'Discard change').click();
 
     await expect(page.getByRole('heading', { name: 'Your history is empty' })).toBeVisible();
   });
@@ -164,8 +161,8 @@ test.describe('a trip that the server rejected', () => {
   test('is sent again by Retry', async ({ page }) => {
     const account = await addRejectedTrip(page);
 
-    await pressButton(page, 'Review failed changes');
-    await pressButton(page, 'Retry');
+    await getButton(page, 'Review failed changes').click();
+    await getButton(page, 'Retry').click();
 
     await expect(page.getByRole('heading', { name: 'No failed changes' })).toBeVisible();
     expect(await listServerTrips(account)).toMatchObject([NEW_YORK_TRIP]);

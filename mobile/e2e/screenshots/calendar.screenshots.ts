@@ -144,7 +144,7 @@ test('calendar with everything logged', async ({ page }) => {
 test('calendar before the first sync', async ({ page }) => {
   await page.route(TRIP_PULL_URL, route => route.abort());
   await openCalendarInSeptember(page, await createTraveler());
-  await page.getByText("Couldn't load all your days").evaluate(title => title.scrollIntoView());
+  await page.getByText("Couldn't load all your days").waitFor();
 
   await captureState(page, 'calendar-first-sync-failed');
 });

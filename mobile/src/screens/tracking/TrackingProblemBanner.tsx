@@ -27,8 +27,8 @@ export function TrackingProblemBanner({
       message: `${describeTimeout(tracking)}. Check that location is on.`,
     },
     foregroundOnly: {
-      title: 'Only while using',
-      message: `Days can be missed. Set location to “${BACKGROUND_PERMISSION_LABEL}.”`,
+      title: 'Days can be missed',
+      message: `Set location access to “${BACKGROUND_PERMISSION_LABEL}.”`,
     },
   }[problem];
 

@@ -28,6 +28,15 @@ function TripVersion({ trip, otherTrip }: { trip: LocalTrip; otherTrip: LocalTri
   );
 }
 
+function describeConflict(localTrip: LocalTrip, serverTrip: ServerTrip): string {
+  if (localTrip.deleted) {
+    return 'This trip was deleted here, but changed on another device.';
+  }
+  return serverTrip.deleted
+    ? 'This trip was changed here, but deleted on another device.'
+    : 'This trip was changed on two devices.';
+}
+
 interface ConflictSheetProps {
   localTrip: LocalTrip;
   serverTrip: ServerTrip;
@@ -58,15 +67,25 @@ export function ConflictSheet({
   return (
     <BottomSheet title="Choose a version" onClose={onClose}>
       <Text color={colors.textSecondary}>
-        This trip was changed on two devices. The version you keep replaces the other.
+        {`${describeConflict(localTrip, serverTrip)} The version you keep replaces the other.`}
       </Text>
       <Section label="On this phone">
         <TripVersion trip={localTrip} otherTrip={serverTrip} />
-        <Button label="Keep this phone's version" size="small" onPress={keepLocalVersion} />
+        <Button
+          label="Keep this phone's version"
+          variant={localTrip.deleted ? 'danger' : 'primary'}
+          size="small"
+          onPress={keepLocalVersion}
+        />
       </Section>
       <Section label="On the other device">
         <TripVersion trip={serverTrip} otherTrip={localTrip} />
-        <Button label="Keep the other version" size="small" onPress={keepServerVersion} />
+        <Button
+          label="Keep the other version"
+          variant={serverTrip.deleted ? 'danger' : 'primary'}
+          size="small"
+          onPress={keepServerVersion}
+        />
       </Section>
     </BottomSheet>
   );
