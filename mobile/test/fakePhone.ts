@@ -1,5 +1,4 @@
 import { createElement } from 'react';
-import { TextInput } from 'react-native';
 import type {
   LocalNotification,
   LocationPermission,
@@ -117,7 +116,8 @@ export class FakePhone {
       },
     },
     filePicker: { pickFile: async () => this.pickedFile },
+    // A host component by name, because the benchmarks run where react-native cannot be imported.
     DatePicker: ({ value, onSelect }) =>
-      createElement(TextInput, { 'aria-label': 'Date picker', value, onChangeText: onSelect }),
+      createElement('TextInput', { 'aria-label': 'Date picker', value, onChangeText: onSelect }),
   };
 }

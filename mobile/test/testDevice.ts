@@ -55,7 +55,7 @@ export class TestDevice {
   }
 
   get serverTrips() {
-    return this.serverAccount.trips.listLiveTrips();
+    return this.serverAccount?.trips.listLiveTrips();
   }
 
   listCalls(...callNames: string[]) {

@@ -5,6 +5,9 @@ import type { ImportPlan } from './planImport';
 // The server refuses every trip past this count.
 const MAX_ACCOUNT_TRIP_COUNT = 20_000;
 
+/** An import is saved in chunks of this many records, so that its progress can be shown. */
+export const SAVE_CHUNK_SIZE = 250;
+
 export type ImportAdditions = Pick<ImportPlan, 'tripsToAdd' | 'abroadPeriodsToAdd'>;
 
 export function countAdditions({ tripsToAdd, abroadPeriodsToAdd }: ImportAdditions): number {

@@ -3,6 +3,7 @@ export {
   describeAdditions,
   findTripLimitError,
   type ImportAdditions,
+  SAVE_CHUNK_SIZE,
 } from './additions';
 export { planImportWithPurpose } from './chosenPurpose';
 export { findImportFileError, MAX_ROW_COUNT, UNREADABLE_FILE_MESSAGE } from './importFile';

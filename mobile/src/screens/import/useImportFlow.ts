@@ -7,6 +7,7 @@ import {
   type ImportOptions,
   type ParsedImport,
   parseTripsCsvInChunks,
+  SAVE_CHUNK_SIZE,
   UNREADABLE_FILE_MESSAGE,
   countAdditions,
   describeAdditions,
@@ -16,7 +17,6 @@ import { useToday } from '../../hooks/useToday';
 import { useTraveler } from '../../hooks/useTraveler';
 import type { PickedFile } from '../../platform/services';
 
-const SAVE_CHUNK_SIZE = 250;
 const NO_ROWS_MESSAGE =
   'This file has column names but no trips under them. Add your trips, or choose another file.';
 
