@@ -1,5 +1,4 @@
 import type { ServerTrip } from '../api/types';
-import { indexItems } from '../domain/collections';
 import { getLocationDayKey, type LocationDay } from '../domain/locationDay';
 import { DEFAULT_SETTINGS, type Settings, type Thresholds } from '../domain/settings';
 import type { AbroadPeriod } from '../domain/travelLog';
@@ -35,16 +34,24 @@ export const EMPTY_SERVER_RECORDS: ServerRecords = {
   cursor: null,
 };
 
+/** Returns `itemsByKey` itself when there are no `newItems`. */
 function mergeItems<Item>(
   itemsByKey: ReadonlyMap<string, Item>,
   newItems: readonly Item[] = [],
   getKey: (item: Item) => string,
-): Map<string, Item> {
-  return new Map([...itemsByKey, ...indexItems(newItems, getKey)]);
+): ReadonlyMap<string, Item> {
+  if (newItems.length === 0) {
+    return itemsByKey;
+  }
+  const mergedItems = new Map(itemsByKey);
+  newItems.forEach(item => mergedItems.set(getKey(item), item));
+  return mergedItems;
 }
 
 export function mergeServerUpdate(records: ServerRecords, update: ServerUpdate): ServerRecords {
-  const abroadPeriods = mergeItems(records.abroadPeriods, update.abroadPeriods, ({ id }) => id);
+  const abroadPeriods = new Map(
+    mergeItems(records.abroadPeriods, update.abroadPeriods, ({ id }) => id),
+  );
   update.removedAbroadPeriodIds?.forEach(periodId => abroadPeriods.delete(periodId));
   return {
     trips: mergeItems(records.trips, update.trips, ({ id }) => id),
@@ -53,5 +60,16 @@ export function mergeServerUpdate(records: ServerRecords, update: ServerUpdate):
     settings: update.settings ?? records.settings,
     thresholds: update.thresholds ?? records.thresholds,
     cursor: update.cursor ?? records.cursor,
+  };
+}
+
+/** `updates` are of one type, oldest first. The last one has the current settings or thresholds. */
+export function combineUpdates(updates: readonly ServerUpdate[]): ServerUpdate {
+  return {
+    ...updates.at(-1),
+    trips: updates.flatMap(update => update.trips ?? []),
+    locationDays: updates.flatMap(update => update.locationDays ?? []),
+    abroadPeriods: updates.flatMap(update => update.abroadPeriods ?? []),
+    removedAbroadPeriodIds: updates.flatMap(update => update.removedAbroadPeriodIds ?? []),
   };
 }

@@ -9,6 +9,9 @@ import {
   type QueueEdit,
 } from '../stores/operations';
 
+// Bounds the requests that are sent again when the app is closed in the middle of a group.
+const MAX_GROUP_SIZE = 50;
+
 export type CreateTripOperation = Extract<Operation, { type: 'createTrip' }>;
 
 /** Omits failed operations, and later operations on the same records. */
@@ -53,6 +56,21 @@ export function takeCreateBatch(operations: readonly Operation[]): CreateTripOpe
     batch.push(operation);
   }
   return batch;
+}
+
+/** Returns the operations of one type at the start of `operations` that share no record. */
+export function takeIndependentGroup(operations: readonly Operation[]): Operation[] {
+  const groupKeys = new Set<string>();
+  const group: Operation[] = [];
+  for (const operation of operations.slice(0, MAX_GROUP_SIZE)) {
+    const recordKeys = getRecordKeys(operation);
+    if (operation.type !== operations[0].type || recordKeys.some(key => groupKeys.has(key))) {
+      break;
+    }
+    recordKeys.forEach(key => groupKeys.add(key));
+    group.push(operation);
+  }
+  return group;
 }
 
 /** Returns the edits and deletes of `storedTrips`, each based on its trip's new revision. */

@@ -3,12 +3,13 @@ import { type ApiError, isRejection } from '../api/apiError';
 import { getTimeZone } from '../domain/clock';
 import { omitOperations, type Operation } from '../stores/operations';
 import type { RecordStore } from '../stores/recordStore';
-import type { ServerUpdate } from '../stores/serverRecords';
+import { combineUpdates, type ServerUpdate } from '../stores/serverRecords';
 import {
   type CreateTripOperation,
   listSendableOperations,
   rebaseOperations,
   takeCreateBatch,
+  takeIndependentGroup,
 } from './operationQueue';
 import { sendOperation } from './sendOperation';
 
@@ -38,18 +39,31 @@ function markOperationFailed(
   });
 }
 
-async function pushOperation(
+/**
+ * Sends one request for each of `group`, whose operations share no record. It saves the responses
+ * together, because each store update recounts every trip.
+ */
+async function pushGroup(
   api: AuthorizedApi,
   store: RecordStore,
-  operation: Operation,
+  group: readonly Operation[],
 ): Promise<void> {
+  const updates = new Map<Operation, ServerUpdate>();
   try {
-    await completeOperations(store, [operation], await sendOperation(api, operation));
-  } catch (error) {
-    if (!isRejection(error)) {
-      throw error;
+    for (const operation of group) {
+      try {
+        updates.set(operation, await sendOperation(api, operation));
+      } catch (error) {
+        if (!isRejection(error)) {
+          throw error;
+        }
+        await markOperationFailed(store, operation, error);
+      }
     }
-    await markOperationFailed(store, operation, error);
+  } finally {
+    if (updates.size > 0) {
+      await completeOperations(store, [...updates.keys()], combineUpdates([...updates.values()]));
+    }
   }
 }
 
@@ -66,9 +80,7 @@ async function pushCreateBatch(
       throw error;
     }
     // The server stores a batch whole or not at all. Single requests isolate the rejected trip.
-    for (const operation of batch) {
-      await pushOperation(api, store, operation);
-    }
+    await pushGroup(api, store, batch);
   }
 }
 
@@ -80,7 +92,7 @@ export async function pushOperations(api: AuthorizedApi, store: RecordStore): Pr
     if (batch.length > 1) {
       await pushCreateBatch(api, store, batch);
     } else {
-      await pushOperation(api, store, operations[0]);
+      await pushGroup(api, store, takeIndependentGroup(operations));
     }
     operations = listSendableOperations(store.getState().operations);
   }
