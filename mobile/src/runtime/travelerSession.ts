@@ -48,9 +48,11 @@ export async function loadTravelerSession(
     recordStore,
     actions: backgroundActions,
   });
-  const unsubscribeAlerts = recordStore.subscribe(() =>
-    alertNotifier.checkAlerts().catch(ignoreError),
-  );
+  const unsubscribeAlerts = recordStore.subscribe(({ local }, previous) => {
+    if (local !== previous.local) {
+      alertNotifier.checkAlerts().catch(ignoreError);
+    }
+  });
   const editQueueAsUser = createQueueEditor(recordStore, () => {
     syncWorker.requestSync();
     alertNotifier.requestPermissionOnce().catch(ignoreError);

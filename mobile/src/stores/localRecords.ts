@@ -1,8 +1,9 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { getLocationDayKey, type LocationDay } from '../domain/locationDay';
 import { indexThresholds, mergeSettings, type Settings } from '../domain/settings';
 import type { TravelLog } from '../domain/travelLog';
 import { applyTripOperations, isVisibleTrip, type LocalTrip } from './localTrips';
-import type { Operation } from './operations';
+import { isTripOperation, type Operation } from './operations';
 import type { ServerRecords } from './serverRecords';
 
 /** What the traveler sees: the server's records with the queued operations applied on top. */
@@ -17,11 +18,38 @@ export interface LocalRecords extends TravelLog {
   hasCompletedFirstSync: boolean;
 }
 
+export interface RecordState {
+  server: ServerRecords;
+  operations: readonly Operation[];
+  local: LocalRecords;
+}
+
+function reuseIfEqual<Value>(value: Value, previousValue?: Value): Value {
+  return previousValue && shallow(value, previousValue) ? previousValue : value;
+}
+
+function buildLocalTrips(
+  server: ServerRecords,
+  operations: readonly Operation[],
+  previous?: RecordState,
+): Pick<LocalRecords, 'trips' | 'tripsById'> {
+  if (
+    previous?.server.trips === server.trips &&
+    shallow(previous.operations.filter(isTripOperation), operations.filter(isTripOperation))
+  ) {
+    return previous.local;
+  }
+  const tripsById = applyTripOperations(server.trips, operations);
+  return { trips: [...tripsById.values()].filter(isVisibleTrip), tripsById };
+}
+
+/** What has not changed since `previous` keeps its identity, so memoized results stay valid. */
 export function buildLocalRecords(
   server: ServerRecords,
   operations: readonly Operation[],
+  previous?: RecordState,
 ): LocalRecords {
-  const tripsById = applyTripOperations(server.trips, operations);
+  const { trips, tripsById } = buildLocalTrips(server, operations, previous);
   const locationDays = new Map(server.locationDays);
   const abroadPeriods = new Map(server.abroadPeriods);
   let { settings, thresholds } = server;
@@ -48,17 +76,18 @@ export function buildLocalRecords(
     }
   }
 
-  return {
-    trips: [...tripsById.values()].filter(isVisibleTrip),
+  const records = {
+    trips,
     tripsById,
-    locationDays: [...locationDays.values()],
-    abroadPeriods: [...abroadPeriods.values()],
+    locationDays: reuseIfEqual([...locationDays.values()], previous?.local.locationDays),
+    abroadPeriods: reuseIfEqual([...abroadPeriods.values()], previous?.local.abroadPeriods),
     settings,
     thresholds,
     warnMarginDays: settings.warnMarginDays,
     homeState: settings.homeState,
     hasCompletedFirstSync: server.cursor !== null,
   };
+  return reuseIfEqual(records, previous?.local);
 }
 
 export function findVisibleTrip(records: LocalRecords, tripId: string): LocalTrip | undefined {

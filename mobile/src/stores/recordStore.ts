@@ -1,18 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { indexItems } from '../domain/collections';
 import type { JsonStorage } from './jsonStorage';
-import { buildLocalRecords, type LocalRecords } from './localRecords';
+import { buildLocalRecords, type RecordState } from './localRecords';
 import { omitOperations, type Operation, type QueueEdit } from './operations';
 import { loadOperationStorage } from './operationStorage';
 import { readServerRecords, writeServerUpdate } from './recordStorage';
-import { mergeServerUpdate, type ServerRecords, type ServerUpdate } from './serverRecords';
+import { mergeServerUpdate, type ServerUpdate } from './serverRecords';
 import { createTaskQueue } from './taskQueue';
 
-export interface RecordState {
-  server: ServerRecords;
-  operations: readonly Operation[];
-  local: LocalRecords;
-}
+export type { RecordState };
 
 /** Each method changes memory only after its storage write has succeeded. */
 export interface RecordWriter {
@@ -40,12 +36,12 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
   let server = await readServerRecords(storage);
   let hasFailedUpdate = false;
 
-  const buildState = (): RecordState => ({
+  const buildState = (previous?: RecordState): RecordState => ({
     server,
     operations,
-    local: buildLocalRecords(server, operations),
+    local: buildLocalRecords(server, operations, previous),
   });
-  const { setState, ...store } = createStore(buildState);
+  const { setState, ...store } = createStore(() => buildState());
   const runExclusive = createTaskQueue();
 
   const writer: RecordWriter = {
@@ -90,7 +86,7 @@ export async function loadRecordStore(storage: JsonStorage): Promise<RecordStore
           await task(writer, state);
         } finally {
           if (server !== state.server || operations !== state.operations) {
-            setState(buildState());
+            setState(buildState(state));
           }
         }
       }),

@@ -44,7 +44,8 @@ async function fetchServerUpdate(api: AuthorizedApi, cached: ServerRecords): Pro
   const settings = await api.settings.getSettings();
   const abroadPeriodIds = new Set(abroadPeriods.map(({ id }) => id));
   return {
-    trips,
+    // The pull after a push returns the trips that the push has just stored.
+    trips: trips.filter(trip => trip.revision !== cached.trips.get(trip.id)?.revision),
     locationDays: locationDays.filter(day =>
       hasChanged(day, cached.locationDays.get(getLocationDayKey(day))),
     ),
