@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendarDate';
+import { mergeRanges } from './dateRange';
 import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
 import type { StateCode } from './states';
 import { type StateSummary, summarizeState, type SummaryInput } from './stateSummary';
@@ -37,7 +38,10 @@ export function getStateProgress(
   }: Omit<YearQuery, 'travelLog'> & { travelLog: SummaryInput },
   state: StateCode,
 ): StateProgress {
-  const trips = travelLog.trips.filter(trip => trip.state === state);
+  // Each figure below reads these again, and merging leaves at most 366 a year.
+  const trips = mergeRanges(travelLog.trips.filter(trip => trip.state === state)).map(
+    ({ startDate, endDate }) => ({ state, startDate, endDate }),
+  );
   const summarizeStays = (stays: readonly Stay[]): StateSummary =>
     summarizeState({ ...travelLog, trips: stays }, state, year, today);
   const summary = summarizeStays(trips);
