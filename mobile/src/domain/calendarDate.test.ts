@@ -53,7 +53,16 @@ test('accepts a leap day', () => {
   expect(isCalendarDate('2024-02-29')).toBe(true);
 });
 
-test.each(['2026-02-29', '2026-13-01', '2026-3-7', '2026-03-07T00:00', ''])('rejects %j', text => {
+test.each([
+  '2026-02-29',
+  '2026-04-31',
+  '2026-01-00',
+  '2026-00-10',
+  '2026-13-01',
+  '2026-3-7',
+  '2026-03-07T00:00',
+  '',
+])('rejects %j', text => {
   expect(isCalendarDate(text)).toBe(false);
 });
 

@@ -3,7 +3,8 @@ export type CalendarDate = string;
 
 export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const MIN_DAYS_PER_MONTH = 28;
+const CALENDAR_DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 
 /** Joins the parts without checking that the date exists. `month` is 1 for January. */
 export function buildDate(year: number, month: number, dayOfMonth: number): CalendarDate {
@@ -24,8 +25,9 @@ export function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8, 10));
 }
 
+/** ECMAScript parses a date without a time as UTC. */
 function getUtcMidnight(date: CalendarDate): number {
-  return Date.UTC(getYear(date), getMonth(date) - 1, getDayOfMonth(date));
+  return Date.parse(date);
 }
 
 /** Returns 0 for Sunday. */
@@ -56,7 +58,12 @@ export function countDaysBetween(fromDate: CalendarDate, toDate: CalendarDate): 
 }
 
 export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && addDays(text, 0) === text;
+  const dayOfMonth = getDayOfMonth(text);
+  return (
+    CALENDAR_DATE_PATTERN.test(text) &&
+    (dayOfMonth <= MIN_DAYS_PER_MONTH ||
+      dayOfMonth <= getDaysInMonth(getYear(text), getMonth(text)))
+  );
 }
 
 export function compareDates(first: CalendarDate, second: CalendarDate): number {

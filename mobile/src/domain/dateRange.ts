@@ -1,9 +1,7 @@
 import {
   addDays,
-  buildDate,
   type CalendarDate,
   countDaysBetween,
-  getEarlierDate,
   getLaterDate,
   getYear,
 } from './calendarDate';
@@ -15,7 +13,8 @@ export interface DateRange {
 }
 
 export function getYearRange(year: number): DateRange {
-  return { startDate: buildDate(year, 1, 1), endDate: buildDate(year, 12, 31) };
+  const yearText = String(year).padStart(4, '0');
+  return { startDate: `${yearText}-01-01`, endDate: `${yearText}-12-31` };
 }
 
 export function countDays(range: DateRange): number {
@@ -32,16 +31,27 @@ export function hasOverlap(first: DateRange, second: DateRange): boolean {
 
 /** Returns the part of each range that is inside `bounds`, and omits ranges outside it. */
 export function clipRanges(ranges: readonly DateRange[], bounds: DateRange): DateRange[] {
-  return ranges
-    .map(range => ({
-      startDate: getLaterDate(range.startDate, bounds.startDate),
-      endDate: getEarlierDate(range.endDate, bounds.endDate),
-    }))
-    .filter(range => range.startDate <= range.endDate);
+  const clippedRanges: DateRange[] = [];
+  for (const range of ranges) {
+    // Every count runs this loop, and without a JIT a function call costs more than the comparison.
+    const startDate = range.startDate > bounds.startDate ? range.startDate : bounds.startDate;
+    const endDate = range.endDate < bounds.endDate ? range.endDate : bounds.endDate;
+    if (startDate <= endDate) {
+      clippedRanges.push({ startDate, endDate });
+    }
+  }
+  return clippedRanges;
+}
+
+function isSortedAndDisjoint(ranges: readonly DateRange[]): boolean {
+  return ranges.every((range, index) => index === 0 || ranges[index - 1].endDate < range.startDate);
 }
 
 /** Returns the same dates as sorted ranges that do not overlap. Adjacent ranges stay separate. */
 export function mergeRanges(ranges: readonly DateRange[]): DateRange[] {
+  if (isSortedAndDisjoint(ranges)) {
+    return ranges.map(({ startDate, endDate }) => ({ startDate, endDate }));
+  }
   // A year has at most 366 start dates, and sorting strings needs no comparator calls.
   const endDatesByStartDate = new Map<CalendarDate, CalendarDate>();
   for (const { startDate, endDate } of ranges) {

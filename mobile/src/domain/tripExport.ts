@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { countDistinctDays, getYearRange } from './dateRange';
+import { compareDates } from './calendarDate';
+import { clipRanges, getYearRange, sumDays } from './dateRange';
 import { filterByYear } from './dayCounts';
 import { addFormulaGuard } from './formulaGuard';
 import { formatAmount } from './money';
@@ -33,17 +34,21 @@ export function formatTripCells(trip: TripFields): string[] {
   ];
 }
 
-/** Every part before the id has a fixed length, so string order compares them in turn. */
-function getSortKey({ startDate, endDate, state, id }: Trip): string {
-  return startDate + endDate + state + id;
+/** Orders by start date, end date, state and id. State codes have a fixed length. */
+function compareTrips(first: Trip, second: Trip): number {
+  return (
+    compareDates(first.startDate, second.startDate) ||
+    compareDates(first.endDate, second.endDate) ||
+    (first.state + first.id < second.state + second.id ? -1 : 1)
+  );
 }
 
 /** The server writes the same bytes; `contract/csv_export_expected.csv` holds both to them. */
 export function buildTripsCsv(travelLog: TravelLog, year: number): string {
   const yearRange = getYearRange(year);
   const tripRows = filterByYear(travelLog.trips, year)
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
-    .map(trip => [...formatTripCells(trip), countDistinctDays([trip], yearRange)]);
+    .sort(compareTrips)
+    .map(trip => [...formatTripCells(trip), sumDays(clipRanges([trip], yearRange))]);
   const summaryRows = summarizeStates(travelLog, year, yearRange.endDate).map(
     ({ state, dayCount, thresholdDays, status }) => [state, dayCount, thresholdDays, status],
   );
