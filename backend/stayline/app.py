@@ -37,6 +37,7 @@ def create_app(config: Config, mailer: Mailer) -> FastAPI:
     )
     app.state.config = config
     app.state.engine = engine
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.session_factory = session_factory
     register_error_handlers(app)
     register_middleware(app)

@@ -5,7 +5,8 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import AdaptedConnection, DateTime, Enum, ForeignKey, MetaData, Text, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -57,10 +58,18 @@ def create_engine(database_url: str, **options: object) -> AsyncEngine:
     )
 
 
+def ping_connection(dbapi_connection: AdaptedConnection, *_event_arguments: object) -> None:
+    """Have the pool replace a dead connection. pool_pre_ping takes 3 round trips on asyncpg."""
+    try:
+        dbapi_connection.run_async(lambda connection: connection.execute("SELECT 1"))
+    except Exception as error:
+        raise DisconnectionError from error
+
+
 def create_pooled_engine(config: Config) -> AsyncEngine:
-    return create_engine(
-        config.database_url, pool_size=config.database_pool_size, max_overflow=0, pool_pre_ping=True
-    )
+    engine = create_engine(config.database_url, pool_size=config.database_pool_size, max_overflow=0)
+    event.listen(engine.sync_engine, "checkout", ping_connection)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
@@ -75,13 +84,17 @@ async def get_session_factory(request: Request) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
-async def get_session(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that rolls back on exit.
 
     Services commit explicitly. A commit after this yield could fail behind a 200 response, and
     the app would then drop the operation from its queue.
     """
-    async with session_factory() as session:
+    session_factory = await get_session_factory(request)
+    # GET routes never write, so a READ COMMITTED transaction would only add two round trips.
+    state = request.app.state
+    engine = state.autocommit_engine if request.method == "GET" else state.engine
+    async with session_factory(bind=engine) as session:
         yield session
 
 

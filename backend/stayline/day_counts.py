@@ -2,27 +2,18 @@
 
 from collections.abc import Sequence
 from datetime import date
-from typing import Annotated, Any, NamedTuple
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, Select, Subquery, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stayline.residency import DEFAULT_THRESHOLD_DAYS, ResidencyStatus, get_residency_status
+from stayline.residency import DEFAULT_THRESHOLD_DAYS, StateDayCount, get_residency_status
 from stayline.settings.models import Settings, Threshold
-from stayline.states import StateCode
 from stayline.trips.models import Trip
 
 TaxYear = Annotated[int, Field(ge=1970, le=date.max.year)]
-
-
-class StateDayCount(NamedTuple):
-    state: StateCode
-    day_count: int
-    trip_count: int
-    threshold_days: int
-    status: ResidencyStatus
 
 
 def is_trip_in_year(year: int) -> ColumnElement[bool]:

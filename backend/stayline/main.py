@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn stayline.main:app`."""
 
+import gc
 from typing import TypeVar
 from urllib.parse import urlsplit
 
@@ -47,3 +48,5 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
 
 configure_logging()
 app = create_app(load_settings(ProductionConfig), SmtpMailer(load_settings(SmtpConfig)))
+# A full garbage collection would otherwise pause all requests to scan the imported modules.
+gc.freeze()

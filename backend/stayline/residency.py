@@ -1,4 +1,7 @@
 from enum import StrEnum
+from typing import NamedTuple
+
+from stayline.states import StateCode
 
 DEFAULT_THRESHOLD_DAYS = 183
 DEFAULT_WARN_MARGIN_DAYS = 30
@@ -10,6 +13,14 @@ class ResidencyStatus(StrEnum):
     SAFE = "safe"
     APPROACHING = "approaching"
     REACHED = "reached"
+
+
+class StateDayCount(NamedTuple):
+    state: StateCode
+    day_count: int
+    trip_count: int
+    threshold_days: int
+    status: ResidencyStatus
 
 
 def get_residency_status(

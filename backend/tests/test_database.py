@@ -1,8 +1,16 @@
 import asyncio
 
-from tests.helpers import add_url_parameters, create_client, open_app
+import pytest
+from sqlalchemy import text
+
+from tests.helpers import WAIT_TIMEOUT_SECONDS, add_url_parameters, create_client, open_app
+from tests.trips.helpers import build_trip_body, create_trip, fetch_trips
 
 SSL_REQUEST_LENGTH = 8
+TERMINATE_CONNECTIONS = text(
+    f"SELECT pg_terminate_backend(pid, {WAIT_TIMEOUT_SECONDS * 1000}) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND application_name = :name"
+)
 
 
 async def get_health_status(config, database_url):
@@ -35,3 +43,27 @@ async def test_sslmode_require_sends_no_login_to_a_server_without_tls(config):
         )
 
     assert (status_code, await login_messages.get()) == (503, b"")
+
+
+async def test_a_connection_dropped_while_idle_fails_no_request(config, session):
+    database_url = add_url_parameters(config.database_url, application_name="idle_app")
+    async with open_app(config, database_url=database_url) as app:
+        await create_client(app).get("/health")
+        is_terminated = await session.scalar(TERMINATE_CONNECTIONS, {"name": "idle_app"})
+
+        response = await create_client(app).get("/health")
+
+    assert (is_terminated, response.status_code) == (True, 200)
+
+
+@pytest.mark.parametrize("read_path", ["/trips", "/export/2025.csv"])
+async def test_a_write_is_atomic_on_a_connection_that_served_a_read(config, traveler, read_path):
+    stored_trip = await create_trip(traveler, state="NY")
+    conflicting_batch = [build_trip_body(), build_trip_body(id=stored_trip["id"], state="CA")]
+    async with open_app(config, database_pool_size=1) as app:
+        client = create_client(app, headers=traveler.client.headers)
+        (await client.get(read_path)).raise_for_status()
+
+        response = await client.post("/trips/batch", json={"trips": conflicting_batch})
+
+    assert (response.status_code, await fetch_trips(traveler)) == (409, [stored_trip])

@@ -1,6 +1,7 @@
 import pytest
 
-from stayline.day_counts import StateDayCount, count_days_by_state
+from stayline.day_counts import count_days_by_state
+from stayline.residency import StateDayCount
 from tests.builders import insert_account, insert_thresholds, insert_trip, update_settings
 from tests.contract_fixtures import get_case_name, insert_case_trips, load_contract_fixture
 

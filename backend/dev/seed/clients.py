@@ -6,7 +6,8 @@ from typing import NamedTuple
 
 from dev.seed.profiles import TravelerProfile
 from stayline.states import StateCode
-from stayline.trips.models import Trip, TripPurpose
+from stayline.trips.enums import TripPurpose
+from stayline.trips.models import Trip
 
 DAILY_INCOME_CENTS = 85_000
 CITY_BY_STATE = {

@@ -8,7 +8,8 @@ from pathlib import Path
 from dev.logins import TRAVELER_LOGIN
 from dev.seed.profiles import TravelerProfile
 from stayline.states import StateCode
-from stayline.trips.models import Trip, TripPurpose
+from stayline.trips.enums import TripPurpose
+from stayline.trips.models import Trip
 
 TRIPS_TEMPLATE_PATH = Path(__file__).with_name("traveler_trips.csv")
 

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -19,8 +20,13 @@ class AccessTokenClaims:
     is_expired: bool
 
 
+@cache
+def parse_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, SIGNING_ALGORITHM)
+
+
 def load_signing_key(config: Config) -> jwt.Key:
-    return jwt.Key.load(config.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+    return parse_signing_key(config.jwt_secret.get_secret_value())
 
 
 def encode_access_token(config: Config, *, user_id: UUID, refresh_session_id: UUID) -> str:

@@ -10,6 +10,7 @@ from stayline.database import DatabaseSession
 from stayline.day_counts import TaxYear
 from stayline.errors import describe_errors
 from stayline.trips.schemas import TripList
+from stayline.trips.service import list_live_trips
 
 router = APIRouter(
     prefix="/clients", tags=["clients"], responses=describe_errors(*AUTHORIZATION_ERRORS)
@@ -42,4 +43,4 @@ async def list_client_trips(
     client_id: UUID, professional: CurrentProfessional, session: DatabaseSession
 ) -> TripList:
     client = await access.get_client(session, professional_id=professional.id, client_id=client_id)
-    return TripList(trips=await service.list_client_trips(session, client))
+    return TripList(trips=await list_live_trips(session, client.id))

@@ -1,18 +1,15 @@
-from collections.abc import Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stayline.abroad_periods.service import list_abroad_periods
 from stayline.clients.access import Client, list_clients
 from stayline.clients.schemas import ClientDetail, ClientSummary
 from stayline.clock import get_utc_now
-from stayline.day_counts import StateDayCount, count_days_by_state
-from stayline.residency import ResidencyStatus
+from stayline.day_counts import count_days_by_state
+from stayline.residency import ResidencyStatus, StateDayCount
 from stayline.settings.service import get_settings, list_thresholds
-from stayline.trips.models import Trip
 
 
 async def get_current_year(session: AsyncSession, user_id: UUID) -> int:
@@ -64,12 +61,3 @@ async def get_client_detail(session: AsyncSession, client: Client) -> ClientDeta
         thresholds=await list_thresholds(session, client.id),
         abroad_periods=await list_abroad_periods(session, client.id),
     )
-
-
-async def list_client_trips(session: AsyncSession, client: Client) -> Sequence[Trip]:
-    trips = await session.scalars(
-        select(Trip)
-        .where(Trip.owner_id == client.id, ~Trip.deleted)
-        .order_by(Trip.start_date.desc(), Trip.id)
-    )
-    return trips.all()

@@ -5,8 +5,8 @@ import io
 from collections.abc import Iterable, Mapping, Sequence
 
 from stayline.clients.access import Client
-from stayline.day_counts import StateDayCount
 from stayline.exports.year_record import TripRecord, YearRecord
+from stayline.residency import StateDayCount
 
 CsvRow = Sequence[str | int]
 

@@ -1,3 +1,4 @@
+from anyio import to_thread
 from fastapi import APIRouter, Response
 
 from stayline.auth.dependencies import AUTHORIZATION_ERRORS, CurrentProfessional, CurrentUser
@@ -26,8 +27,9 @@ async def export_trips_csv(
     year: TaxYear, caller: CurrentUser, session: DatabaseSession, client_id: ClientIdQuery = None
 ) -> Response:
     record = await load_year_record(session, caller=caller, client_id=client_id, year=year)
+    content = await to_thread.run_sync(build_trips_csv, record)
     return build_attachment(
-        build_trips_csv(record), media_type=CSV_MEDIA_TYPE, file_name=f"trips_{record.year}.csv"
+        content, media_type=CSV_MEDIA_TYPE, file_name=f"trips_{record.year}.csv"
     )
 
 

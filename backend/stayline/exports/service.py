@@ -14,6 +14,9 @@ from stayline.exports.year_record import DateRange, TripRecord, YearRecord
 from stayline.settings.service import get_settings
 from stayline.trips.models import Trip
 
+# The event loop serves other requests between partitions.
+PARTITION_SIZE = 1000
+
 
 async def get_owner_id(session: AsyncSession, *, caller: User, client_id: UUID | None) -> UUID:
     """Return whose records to export: a traveler's own, or those of a professional's client."""
@@ -28,7 +31,7 @@ async def get_owner_id(session: AsyncSession, *, caller: User, client_id: UUID |
 async def list_trip_records(
     session: AsyncSession, *, owner_id: UUID, year: int
 ) -> list[TripRecord]:
-    result = await session.execute(
+    result = await session.stream(
         select(
             Trip.start_date,
             Trip.end_date,
@@ -45,21 +48,24 @@ async def list_trip_records(
         # The "C" collation orders ids by code point, as the app's export does.
         .order_by(Trip.start_date, Trip.end_date, Trip.state, Trip.id.collate("C"))
     )
-    return [
-        TripRecord(
-            number=number,
-            date_range=DateRange(row.start_date, row.end_date),
-            state=row.state,
-            city=row.city,
-            purpose=row.purpose,
-            income_cents=row.income_cents,
-            notes=row.notes,
-            source=row.source,
-            created_at=row.created_at,
-            updated_at=row.updated_at,
-        )
-        for number, row in enumerate(result.all(), start=1)
-    ]
+    trips: list[TripRecord] = []
+    async for rows in result.partitions(PARTITION_SIZE):
+        trips += [
+            TripRecord(
+                number=number,
+                date_range=DateRange(row.start_date, row.end_date),
+                state=row.state,
+                city=row.city,
+                purpose=row.purpose,
+                income_cents=row.income_cents,
+                notes=row.notes,
+                source=row.source,
+                created_at=row.created_at,
+                updated_at=row.updated_at,
+            )
+            for number, row in enumerate(rows, start=len(trips) + 1)
+        ]
+    return trips
 
 
 async def read_year_record(session: AsyncSession, *, owner_id: UUID, year: int) -> YearRecord:

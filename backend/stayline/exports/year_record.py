@@ -1,12 +1,15 @@
-"""One traveler's year as plain values, which can be pickled for a worker process."""
+"""One traveler's year as plain values, which can be pickled for a worker process.
+
+Importing FastAPI or SQLAlchemy from here would multiply that process's startup time.
+"""
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import NamedTuple
 
-from stayline.day_counts import StateDayCount
+from stayline.residency import StateDayCount
 from stayline.states import StateCode
-from stayline.trips.models import TripPurpose, TripSource
+from stayline.trips.enums import TripPurpose, TripSource
 
 
 class DateRange(NamedTuple):

@@ -1,4 +1,5 @@
 import io
+import pickle
 
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import (
@@ -118,3 +119,7 @@ def render_report(record: YearRecord) -> bytes:
     )
     document.build(build_flowables(record), canvasmaker=PageNumberCanvas)
     return output.getvalue()
+
+
+def render_pickled_report(pickled_record: bytes) -> bytes:
+    return render_report(pickle.loads(pickled_record))

@@ -3,8 +3,10 @@
 import unicodedata
 from html import escape
 
+from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.platypus import KeepInFrame, Paragraph
+from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.platypus import Flowable, KeepInFrame, Paragraph, Spacer
 
 from stayline.reports.theme import FONTS, MONO_FONT, REGULAR_FONT
 
@@ -19,6 +21,28 @@ CHARACTER_SUBSTITUTIONS = str.maketrans(
         "\N{VARIATION SELECTOR-16}": "",
     }
 )
+
+
+class TextLine(Flowable):
+    """Looks like a one-line Paragraph, without the cost of markup parsing and line breaking."""
+
+    def __init__(self, text: str, style: ParagraphStyle) -> None:
+        super().__init__()
+        self.text = text
+        self.style = style
+
+    def wrap(self, available_width: float, _available_height: float) -> tuple[float, float]:
+        self.width = available_width
+        return self.width, self.style.leading
+
+    def draw(self) -> None:
+        baseline = self.style.leading - self.style.fontSize
+        self.canv.setFont(self.style.fontName, self.style.fontSize)
+        self.canv.setFillColor(self.style.textColor)
+        if self.style.alignment == TA_RIGHT:
+            self.canv.drawRightString(self.width, baseline, self.text)
+        else:
+            self.canv.drawString(0, baseline, self.text)
 
 
 def split_lines(text: str) -> list[str]:
@@ -65,3 +89,23 @@ def build_bounded_paragraph(text: str, style: ParagraphStyle, *, max_lines: int)
     """Return a paragraph that shrinks to the height of max_lines, for a cell that cannot split."""
     # A maximum width of 0 means the available width.
     return KeepInFrame(0, max_lines * style.leading, [build_paragraph(text, style)], mode="shrink")
+
+
+def is_drawable_line(line: str, style: ParagraphStyle, width: float) -> bool:
+    return stringWidth(line, style.fontName, style.fontSize) <= width and all(
+        has_glyph(style.fontName, character) for character in set(line)
+    )
+
+
+def build_cell_text(
+    text: str, style: ParagraphStyle, *, width: float, max_lines: int | None = None
+) -> Flowable:
+    """Return a TextLine if text fits in width, else a paragraph, bounded if max_lines is given."""
+    match split_lines(text):
+        case []:
+            return Spacer(0, 0)
+        case [line] if is_drawable_line(line, style, width):
+            return TextLine(line, style)
+    if max_lines is None:
+        return build_paragraph(text, style)
+    return build_bounded_paragraph(text, style, max_lines=max_lines)

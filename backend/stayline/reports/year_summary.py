@@ -4,10 +4,10 @@ import datetime
 from collections import Counter, defaultdict
 from dataclasses import dataclass, field
 
-from stayline.day_counts import StateDayCount
 from stayline.exports.year_record import DateRange, TripRecord, YearRecord
+from stayline.residency import StateDayCount
 from stayline.states import StateCode
-from stayline.trips.models import TripPurpose
+from stayline.trips.enums import TripPurpose
 
 
 @dataclass

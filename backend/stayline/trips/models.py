@@ -1,22 +1,11 @@
 from datetime import date
-from enum import StrEnum
 
 from sqlalchemy import BigInteger, CheckConstraint, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stayline.database import CreationTime, Model, UserForeignKey
 from stayline.states import StateCode
-
-
-class TripPurpose(StrEnum):
-    BUSINESS = "business"
-    PERSONAL = "personal"
-    MIXED = "mixed"
-
-
-class TripSource(StrEnum):
-    MANUAL = "manual"
-    LOCATION = "location"
+from stayline.trips.enums import TripPurpose, TripSource
 
 
 class Trip(Model):

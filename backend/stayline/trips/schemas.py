@@ -1,12 +1,14 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, Field, field_validator
+from pydantic import MISSING, Field, field_validator, with_config
 
 from stayline.errors import ErrorResponse
 from stayline.schemas import RequestSchema, ResponseSchema, StorableText
 from stayline.states import StateCode
+from stayline.trips.enums import TripPurpose, TripSource
 from stayline.trips.fields import (
     MAX_BATCH_SIZE,
     DateRange,
@@ -14,7 +16,6 @@ from stayline.trips.fields import (
     StateChoice,
     override_error_message,
 )
-from stayline.trips.models import TripPurpose, TripSource
 
 MAX_CITY_LENGTH = 100
 MAX_NOTES_LENGTH = 500
@@ -66,7 +67,10 @@ class TripBatch(RequestSchema):
         return trips
 
 
-class TripResponse(ResponseSchema):
+# Stored rows need no validation, and a dataclass is built without it.
+@with_config(ResponseSchema.model_config)
+@dataclass(slots=True)
+class TripResponse:
     id: str
     owner_id: UUID
     state: StateCode

@@ -3,44 +3,25 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Result, bindparam, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import Result, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stayline.accounts.models import User
 from stayline.auth.errors import AccountDeletedError
 from stayline.clock import get_utc_now
 from stayline.errors import InvalidFieldsError
 from stayline.trips.errors import TripConflictError, TripLimitReachedError, TripNotFoundError
 from stayline.trips.models import Trip
 from stayline.trips.schemas import TripCreate, TripPage, TripResponse, TripUpdate
+from stayline.trips.statements import (
+    INCREMENT_REVISION,
+    INSERT_MISSING_TRIPS,
+    SELECT_CHANGED_TRIPS,
+    TRIP_COLUMNS,
+    TRIPS_TABLE,
+)
 
 MAX_LIVE_TRIP_COUNT = 20_000
-
-# Core statements skip the ORM's per-row cost, and module-level ones are built only once.
-TRIPS_TABLE = Trip.metadata.tables[Trip.__tablename__]
-USERS_TABLE = User.metadata.tables[User.__tablename__]
-
-SELECT_CHANGED_TRIPS = (
-    select(TRIPS_TABLE)
-    .where(
-        TRIPS_TABLE.c.owner_id == bindparam("owner_id"),
-        TRIPS_TABLE.c.revision > bindparam("since"),
-    )
-    .order_by(TRIPS_TABLE.c.revision)
-    .limit(bindparam("limit"))
-)
-INSERT_MISSING_TRIPS = (
-    insert(TRIPS_TABLE)
-    .on_conflict_do_nothing(constraint=TRIPS_TABLE.primary_key)
-    .returning(TRIPS_TABLE)
-)
-INCREMENT_REVISION = (
-    update(USERS_TABLE)
-    .where(USERS_TABLE.c.id == bindparam("owner_id"))
-    .values(revision=USERS_TABLE.c.revision + bindparam("revision_count"))
-    .returning(USERS_TABLE.c.revision)
-)
 
 
 @dataclass(frozen=True)
@@ -50,29 +31,21 @@ class TripCreationResult:
 
 
 def parse_trip_rows(result: Result[*tuple[Any, ...]]) -> list[TripResponse]:
-    """Return the rows of a statement that selects or returns TRIPS_TABLE."""
-    column_names = tuple(result.keys())
-    return [
-        TripResponse.model_validate(dict(zip(column_names, row, strict=True)))
-        for row in result.all()
-    ]
+    """Return the rows of a statement that selects or returns TRIP_COLUMNS."""
+    return [TripResponse(*row) for row in result.all()]
 
 
 def has_column_values(trip: TripResponse, column_values: Mapping[str, object]) -> bool:
     return all(getattr(trip, name) == value for name, value in column_values.items())
 
 
-async def reserve_revisions(session: AsyncSession, owner_id: UUID, revision_count: int) -> range:
-    """Return the owner's next revisions, and lock the owner's row until the transaction ends.
-
-    The lock makes revisions commit in ascending order, so a cursor never skips a row.
-    """
-    last_revision = await session.scalar(
-        INCREMENT_REVISION, {"owner_id": owner_id, "revision_count": revision_count}
+async def reserve_revision(session: AsyncSession, owner_id: UUID) -> int:
+    revision: int | None = await session.scalar(
+        INCREMENT_REVISION, {"user_id": owner_id, "revision_count": 1}
     )
-    if last_revision is None:
+    if revision is None:
         raise AccountDeletedError
-    return range(last_revision - revision_count + 1, last_revision + 1)
+    return revision
 
 
 async def check_trip_limit(session: AsyncSession, owner_id: UUID, last_revision: int) -> None:
@@ -89,7 +62,17 @@ async def check_trip_limit(session: AsyncSession, owner_id: UUID, last_revision:
 async def find_trips(
     session: AsyncSession, owner_id: UUID, trip_ids: Sequence[str]
 ) -> list[TripResponse]:
-    statement = select(TRIPS_TABLE).where(Trip.owner_id == owner_id, Trip.id.in_(trip_ids))
+    statement = select(*TRIP_COLUMNS).where(Trip.owner_id == owner_id, Trip.id.in_(trip_ids))
+    return parse_trip_rows(await session.execute(statement))
+
+
+async def list_live_trips(session: AsyncSession, owner_id: UUID) -> list[TripResponse]:
+    """Return the trips that are not deleted, latest first."""
+    statement = (
+        select(*TRIP_COLUMNS)
+        .where(Trip.owner_id == owner_id, ~Trip.deleted)
+        .order_by(Trip.start_date.desc(), Trip.id)
+    )
     return parse_trip_rows(await session.execute(statement))
 
 
@@ -109,14 +92,13 @@ async def create_trips(
     """Store or replay all of new_trips, or none, and return them in the same order."""
     if not new_trips:
         return TripCreationResult([], is_replay=False)
-    revisions = await reserve_revisions(session, owner_id, len(new_trips))
-    now = get_utc_now()
-    shared_values = {"owner_id": owner_id, "created_at": now, "updated_at": now}
-    rows = [
-        trip.model_dump() | shared_values | {"revision": revision}
-        for trip, revision in zip(new_trips, revisions, strict=True)
-    ]
-    inserted_trips = parse_trip_rows(await session.execute(INSERT_MISSING_TRIPS, rows))
+    parameters = {
+        "user_id": owner_id,
+        "revision_count": len(new_trips),
+        "trips_json": to_json(new_trips, by_alias=False).decode(),
+        "now": get_utc_now(),
+    }
+    inserted_trips = parse_trip_rows(await session.execute(INSERT_MISSING_TRIPS, parameters))
     stored_by_id = {trip.id: trip for trip in inserted_trips}
 
     replayed_by_id = {trip.id: trip for trip in new_trips if trip.id not in stored_by_id}
@@ -125,9 +107,11 @@ async def create_trips(
             if trip.deleted or not has_column_values(trip, replayed_by_id[trip.id].model_dump()):
                 raise TripConflictError(trip)
             stored_by_id[trip.id] = trip
+    if len(stored_by_id) < len(new_trips):
+        raise AccountDeletedError
 
     if inserted_trips:
-        await check_trip_limit(session, owner_id, revisions[-1])
+        await check_trip_limit(session, owner_id, max(trip.revision for trip in inserted_trips))
     await session.commit()
     trips = [stored_by_id[trip.id] for trip in new_trips]
     return TripCreationResult(trips, is_replay=not inserted_trips)
@@ -141,7 +125,7 @@ async def apply_trip_change(
     base_revision: int | None,
 ) -> TripResponse:
     """Write column_values to the trip. A trip that already has them is returned unchanged."""
-    [revision] = await reserve_revisions(session, owner_id, 1)
+    revision = await reserve_revision(session, owner_id)
     stored_trips = await find_trips(session, owner_id, [trip_id])
     if not stored_trips:
         raise TripNotFoundError
@@ -156,7 +140,7 @@ async def apply_trip_change(
         update(TRIPS_TABLE)
         .filter_by(owner_id=owner_id, id=trip_id)
         .values(**column_values, revision=revision, updated_at=get_utc_now())
-        .returning(TRIPS_TABLE)
+        .returning(*TRIP_COLUMNS)
     )
     [changed_trip] = parse_trip_rows(result)
     if current_trip.deleted:

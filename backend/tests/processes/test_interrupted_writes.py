@@ -27,7 +27,7 @@ async def write_trips_during(interrupt, server, session):
         for _ in range(WRITER_COUNT):
             writers.create_task(write_trips())
         await wait_until(session, "(SELECT count(*) FROM trips) >= 20")
-        # Holds a request between taking its revision and inserting its trip.
+        # Holds a request inside its transaction, before it inserts its trip.
         await session.execute(text("LOCK TABLE trips IN SHARE MODE"))
         await wait_until_blocking(session)
         stop_event.set()

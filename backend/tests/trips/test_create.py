@@ -1,7 +1,12 @@
 import asyncio
 from unittest.mock import ANY
 
+import pytest
+from sqlalchemy import delete
+
+from stayline.accounts.models import User
 from tests.builders import insert_account
+from tests.helpers import commit_when_blocking, get_error
 from tests.trips.helpers import (
     build_trip_body,
     create_trip,
@@ -73,6 +78,23 @@ async def test_two_travelers_can_use_the_same_trip_id(app, traveler):
     trip = await create_trip(traveler, id="same", state="NY")
 
     assert await fetch_trips(traveler) == [trip]
+
+
+@pytest.mark.parametrize("notes", ["", "null", '"}] \\u0000 \\', "café\n\x01🗽"])
+async def test_notes_are_stored_unchanged(traveler, notes):
+    await create_trip(traveler, notes=notes)
+
+    [trip] = await fetch_trips(traveler)
+
+    assert trip["notes"] == notes
+
+
+async def test_create_during_account_deletion_reports_the_deletion(session, traveler):
+    await session.execute(delete(User))
+
+    response, _ = await asyncio.gather(post_trip(traveler), commit_when_blocking(session))
+
+    assert get_error(response) == (401, "account_deleted")
 
 
 async def test_batch_stores_500_trips_with_consecutive_revisions(traveler):

@@ -14,7 +14,7 @@ from stayline.reports.layout import (
     build_padding,
     build_section_heading,
 )
-from stayline.reports.text import build_bounded_paragraph, build_paragraph
+from stayline.reports.text import build_cell_text
 from stayline.reports.year_summary import CalendarDay, YearSummary, get_day_purpose
 from stayline.states import STATE_NAMES, StateCode
 
@@ -34,6 +34,9 @@ DESCRIPTION = (
     "the end of this report."
 )
 COLUMN_WIDTHS = (76, 100, 50, 130, 86, 86)
+CELL_PADDING = 4
+CITIES_WIDTH = COLUMN_WIDTHS[3] - 2 * CELL_PADDING
+TRIP_NUMBERS_WIDTH = COLUMN_WIDTHS[5] - 2 * CELL_PADDING
 UNLOGGED_LABEL = "Not logged"
 # The trip list has the full text.
 MAX_CITIES_LENGTH = 48
@@ -62,9 +65,11 @@ def build_state_row(day: CalendarDay, trips: list[TripRecord], running_count: in
         date=format_log_date(day),
         location=STATE_NAMES[trips[0].state],
         running_count=f"day {running_count}",
-        cities=build_bounded_paragraph(format_cities(trips), theme.BODY, max_lines=4),
+        cities=build_cell_text(format_cities(trips), theme.BODY, width=CITIES_WIDTH, max_lines=4),
         purpose=get_day_purpose(trips).capitalize() + planned_suffix,
-        trip_numbers=build_paragraph(format_trip_numbers(trips), theme.RIGHT_CAPTION),
+        trip_numbers=build_cell_text(
+            format_trip_numbers(trips), theme.RIGHT_CAPTION, width=TRIP_NUMBERS_WIDTH
+        ),
     )
 
 
@@ -87,7 +92,7 @@ def build_month_table(month_name: str, rows: list[LogRow]) -> Table:
     return build_data_table(
         [header, *rows],
         COLUMN_WIDTHS,
-        *build_padding(horizontal=4, vertical=1.5),
+        *build_padding(horizontal=CELL_PADDING, vertical=1.5),
         ("FONT", (0, 0), (0, 0), theme.HEADING.fontName, theme.HEADING.fontSize, 16),
         ("TEXTCOLOR", (0, 0), (0, 0), theme.TEXT_PRIMARY),
         ("ALIGN", (-1, 0), (-1, 0), "RIGHT"),

@@ -8,7 +8,7 @@ from stayline.reports.layout import TableRow, build_data_table, build_padding
 from stayline.reports.text import build_paragraph
 from stayline.reports.year_summary import StateSummary, YearSummary
 from stayline.states import STATE_NAMES, StateCode
-from stayline.trips.models import TripPurpose
+from stayline.trips.enums import TripPurpose
 
 COLUMN_WIDTHS = {
     "state": 27,

@@ -20,9 +20,9 @@ from stayline.reports.layout import (
     build_padding,
     build_section_heading,
 )
-from stayline.reports.text import build_bounded_paragraph, build_paragraph
+from stayline.reports.text import build_cell_text, build_paragraph
 from stayline.states import STATE_NAMES
-from stayline.trips.models import TripSource
+from stayline.trips.enums import TripSource
 
 DESCRIPTION = (
     "A typed trip was entered or imported by the traveler. A detected trip came from the phone's "
@@ -54,15 +54,17 @@ def build_trip_row(trip: TripRecord, record: YearRecord) -> Table:
         SOURCE_LABELS[trip.source],
     ]
     income = "" if trip.income_cents is None else format_money(trip.income_cents)
+    days = format_trip_days(trip, record.year)
+    _, location_width, days_width, _ = COLUMN_WIDTHS
     cells: TableRow = [
         f"#{trip.number}",
         [
-            build_bounded_paragraph(location, theme.ROW_TITLE, max_lines=6),
-            build_paragraph(" · ".join(details), theme.CAPTION),
+            build_cell_text(location, theme.ROW_TITLE, width=location_width, max_lines=6),
+            build_cell_text(" · ".join(details), theme.CAPTION, width=location_width),
         ],
         [
-            build_paragraph(format_trip_days(trip, record.year), theme.RIGHT_ROW_TITLE),
-            build_paragraph(income, theme.RIGHT_CAPTION),
+            build_cell_text(days, theme.RIGHT_ROW_TITLE, width=days_width),
+            build_cell_text(income, theme.RIGHT_CAPTION, width=days_width),
         ],
         f"recorded   {format_server_time(trip.created_at, record)}\n"
         f"last edit  {format_server_time(trip.updated_at, record)}",
