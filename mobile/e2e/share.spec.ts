@@ -16,6 +16,7 @@ import {
   seedInvite,
   submitSignUp,
   test,
+  WRONG_CODE,
 } from './support';
 
 async function createInvitedTraveler({ isEmailConfirmed }: { isEmailConfirmed: boolean }) {
@@ -82,6 +83,15 @@ test('refuses a code that was sent to another address', async ({ page }) => {
   await acceptInviteCode(page, code);
 
   await expect(page.getByRole('alert')).toHaveText('This invite was sent to another address');
+});
+
+test("scrolls back to the code's error on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openShareTab(page, await createTraveler());
+
+  await acceptInviteCode(page, WRONG_CODE);
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 test('links on Accept of a pending invite', async ({ page }) => {

@@ -1,6 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { hasErrorCode } from '../../api/apiError';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/FormScreen';
@@ -48,12 +49,18 @@ export function InviteCodeScreen({
     }
   });
 
+  function submitCode(): Promise<void> {
+    // An error scrolls to the field by focusing it, which does nothing if it still has focus.
+    Keyboard.dismiss();
+    return submitForm();
+  }
+
   return (
     <FormScreen
       title="Invite code"
       offlineHint="Reconnect to accept an invite."
       formState={formState}
-      submitAction={{ label: 'Accept', isDisabled: !isOnline, onPress: submitForm }}
+      submitAction={{ label: 'Accept', isDisabled: !isOnline, onPress: submitCode }}
       onBack={navigation.goBack}>
       <FormTextField
         {...CODE_FIELD}
