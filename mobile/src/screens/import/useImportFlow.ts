@@ -66,7 +66,7 @@ function describeSaveError(savedAdditions: ImportAdditions): string {
 
 export function useImportFlow(): ImportFlow {
   const { filePicker } = useRuntime().services;
-  const { actions } = useTraveler();
+  const { actions, alertNotifier } = useTraveler();
   const today = useToday();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
 
@@ -132,6 +132,7 @@ export function useImportFlow(): ImportFlow {
     updateAnswers: (draft, changes) =>
       parseSource({ ...draft, answers: { ...draft.answers, ...changes } }),
     setPurpose: (draft, purpose) => setStep({ name: 'review', draft: { ...draft, purpose } }),
-    saveAdditions,
+    saveAdditions: (draft, additions) =>
+      alertNotifier.batchAlerts(() => saveAdditions(draft, additions)),
   };
 }
