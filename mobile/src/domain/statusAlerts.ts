@@ -1,6 +1,6 @@
 import { type CalendarDate, getYear } from './calendarDate';
 import { groupItems } from './collections';
-import { listYears } from './dateRange';
+import { getYearRange, hasOverlap, listYears } from './dateRange';
 import { findDetectedStays } from './detectedStays';
 import type { LocationDay } from './locationDay';
 import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
@@ -63,7 +63,10 @@ export function findStatusRises(
   today: CalendarDate,
 ): StatusAlert[] {
   const addedStates = new Set(addedStays.map(({ state }) => state));
-  const trips = travelLog.trips.filter(({ state }) => addedStates.has(state));
+  const addedYearRanges = listYears(addedStays).map(getYearRange);
+  const trips = travelLog.trips.filter(
+    trip => addedStates.has(trip.state) && addedYearRanges.some(range => hasOverlap(trip, range)),
+  );
   return filterRisen(
     listStatuses(travelLog, [...trips, ...addedStays], today),
     indexStatuses(listStatuses(travelLog, trips, today)),
