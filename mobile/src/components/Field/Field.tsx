@@ -21,6 +21,8 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 export interface FieldProps {
   label: string;
+  /** Shows `label` as written instead of in lowercase, for one that contains a proper noun. */
+  preservesLabelCase?: boolean;
   /** Replaces the hint while it is set. */
   error?: string;
   hint?: string;
@@ -28,7 +30,13 @@ export interface FieldProps {
 }
 
 /** The label above a form control, and its hint or error below. */
-export function Field({ label, error, hint, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  preservesLabelCase,
+  error,
+  hint,
+  children,
+}: FieldProps): ReactElement {
   const hintText = hint !== undefined && (
     <Text variant="secondary" style={styles.hint}>
       {hint}
@@ -36,7 +44,10 @@ export function Field({ label, error, hint, children }: FieldProps): ReactElemen
   );
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="caption" style={styles.label}>
+      <Text
+        aria-hidden
+        variant="caption"
+        style={[styles.label, !preservesLabelCase && styles.lowercase]}>
         {label}
       </Text>
       {children}
@@ -47,7 +58,8 @@ export function Field({ label, error, hint, children }: FieldProps): ReactElemen
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + spacing.xxs },
-  label: { textTransform: 'lowercase', marginHorizontal: spacing.xs },
+  label: { marginHorizontal: spacing.xs },
+  lowercase: { textTransform: 'lowercase' },
   hint: { marginHorizontal: spacing.xs },
   error: {
     flexDirection: 'row',

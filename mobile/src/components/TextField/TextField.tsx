@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { TextInput, type TextInputProps } from '../TextInput';
 
 export interface TextFieldProps
-  extends Omit<FieldProps, 'children'>, Omit<TextInputProps, 'onFocus'> {
+  extends Pick<FieldProps, 'label' | 'error' | 'hint'>, Omit<TextInputProps, 'onFocus'> {
   prefix?: string;
   suffix?: string;
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { countStayDays } from '../../domain/detectedStays';
+import { sumDays } from '../../domain/dateRange';
 import { STATE_NAMES, type StateCode } from '../../domain/states';
 import { type ConfirmationPlan, getDefaultPurpose } from '../../domain/stayConfirmation';
 import { formatCount } from '../../domain/text';
@@ -35,7 +35,7 @@ export function ConfirmStaysSheet({ plan, onClose }: ConfirmStaysSheetProps): Re
     {},
   );
   const { newStays, extensions } = plan;
-  const dayCount = countStayDays([...newStays, ...extensions.flatMap(({ stays }) => stays)]);
+  const dayCount = sumDays([...newStays, ...extensions.flatMap(({ stays }) => stays)]);
 
   function getPurpose(state: StateCode): TripPurpose {
     return purposesByState[state] ?? getDefaultPurpose(state, homeState);
@@ -62,7 +62,7 @@ export function ConfirmStaysSheet({ plan, onClose }: ConfirmStaysSheetProps): Re
       onConfirm={confirmStays}
       onClose={onClose}>
       {listRecentStates(newStays).map(state => (
-        <Field key={state} label={`Purpose in ${STATE_NAMES[state]}`}>
+        <Field key={state} label={`purpose in ${STATE_NAMES[state]}`} preservesLabelCase>
           <SegmentedControl
             accessibilityLabel={`Purpose in ${STATE_NAMES[state]}`}
             options={PURPOSE_OPTIONS}

@@ -1,24 +1,26 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildTripFields } from '../../../test/builders';
+import { failNextRequest } from '../../../test/faultInjection';
 import { renderApp } from '../../../test/renderApp';
 import { startSignedUpDevice, type TestDevice } from '../../../test/testDevice';
 import { addDetectedDays } from '../../../test/tracking';
-import { ApiError } from '../../api/apiError';
 import { DETECTED_DAYS_LINK } from '../../domain/appLinks';
 
-async function openConfirmationOfAdjacentStay(device: TestDevice) {
-  await device.traveler.actions.createTrips([buildTripFields({ endDate: '2026-03-07' })]);
+async function openConfirmation(device: TestDevice) {
   await addDetectedDays(device, { state: 'NY', startDate: '2026-03-08', endDate: '2026-03-09' });
   device.phone.linkEvents.emit(DETECTED_DAYS_LINK);
   await renderApp(device);
   await userEvent.press(await screen.findByRole('button', { name: 'Confirm 2 days' }));
 }
 
+async function openConfirmationOfAdjacentStay(device: TestDevice) {
+  await device.traveler.actions.createTrips([buildTripFields({ endDate: '2026-03-07' })]);
+  await openConfirmation(device);
+}
+
 test('does not extend a trip whose sync failed', async () => {
   const device = await startSignedUpDevice();
-  const rejection = new ApiError(422, { code: 'validation_failed', message: 'Check the dates.' });
-  device.transport = async ({ name }, handleCall) =>
-    name === 'createTrip' ? Promise.reject(rejection) : handleCall();
+  failNextRequest(device, 'createTrip');
 
   await openConfirmationOfAdjacentStay(device);
 
@@ -34,4 +36,12 @@ test('keeps offering the days when saving them fails', async () => {
 
   expect(await screen.findByText(/wasn't saved on this phone/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm 2 days' })).toBeOnTheScreen();
+});
+
+test("keeps the capitals of the state's name in the purpose label", async () => {
+  await openConfirmation(await startSignedUpDevice());
+
+  const label = await screen.findByText('purpose in New York', { includeHiddenElements: true });
+
+  expect(label).not.toHaveStyle({ textTransform: 'lowercase' });
 });
