@@ -7,11 +7,11 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 export function expandRange({ startDate, endDate }: DateRange) {
   const dates: string[] = [];
   for (
-    let time = Date.parse(startDate);
-    time <= Date.parse(endDate);
-    time += MILLISECONDS_PER_DAY
+    let timestampMs = Date.parse(startDate);
+    timestampMs <= Date.parse(endDate);
+    timestampMs += MILLISECONDS_PER_DAY
   ) {
-    dates.push(new Date(time).toISOString().slice(0, 10));
+    dates.push(new Date(timestampMs).toISOString().slice(0, 10));
   }
   return dates;
 }

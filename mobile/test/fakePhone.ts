@@ -1,4 +1,5 @@
 import { createElement } from 'react';
+import { createEmitter } from '../dev/emitter';
 import type {
   LocalNotification,
   LocationPermission,
@@ -7,17 +8,6 @@ import type {
   Position,
   SharedFile,
 } from '../src/platform/services';
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach(listener => listener(value)),
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
 
 /** What outlives the app's process on a phone. Tests set and inspect the public fields. */
 export class FakePhone {

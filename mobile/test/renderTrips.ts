@@ -22,8 +22,3 @@ export async function runTripRowAction(actionName: 'activate' | 'delete') {
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
   await act(waitUntilIdle);
 }
-
-export async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await act(waitUntilIdle);
-}

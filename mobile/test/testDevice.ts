@@ -73,6 +73,11 @@ export class TestDevice {
     await waitUntilIdle();
   }
 
+  async foregroundApp() {
+    this.phone.foregroundEvents.emit();
+    await waitUntilIdle();
+  }
+
   async restartApp() {
     await this.runtime.stop();
     this.runtime = this.createRuntime();

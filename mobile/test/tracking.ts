@@ -57,11 +57,6 @@ export async function moveDevice(device: TestDevice, overrides: Partial<Position
   await waitUntilIdle();
 }
 
-export async function foregroundDevice(device: TestDevice) {
-  device.phone.foregroundEvents.emit();
-  await waitUntilIdle();
-}
-
 export async function addDetectedDays(device: TestDevice, { state, ...range }: Stay) {
   for (const date of listDates(range)) {
     await device.traveler.actions.addLocationDay({ date, state });

@@ -7,7 +7,7 @@ import {
   type TestDevice,
   waitUntilIdle,
 } from '../../test/testDevice';
-import { addDetectedDays, foregroundDevice, listNotificationTitles } from '../../test/tracking';
+import { addDetectedDays, listNotificationTitles } from '../../test/tracking';
 import { addDays } from '../domain/calendarDate';
 import type { StateCode } from '../domain/states';
 import type { Stay } from '../domain/trip';
@@ -28,7 +28,7 @@ async function saveTrips(device: TestDevice, ...stays: Stay[]) {
 
 async function allowNotifications(device: TestDevice) {
   device.phone.hasNotificationPermission = true;
-  await foregroundDevice(device);
+  await device.foregroundApp();
   return device;
 }
 
@@ -138,8 +138,7 @@ describe('an alert that was shown', () => {
     await saveTrips(device, buildStay(160));
 
     await device.restartApp();
-    device.phone.setOnline(true);
-    await waitUntilIdle();
+    await device.goOnline();
 
     expect(listNotificationTitles(device)).toEqual([APPROACHING_TITLE]);
   });
@@ -162,7 +161,7 @@ describe('an alert that was shown', () => {
     const tablet = await allowNotifications(await startSecondDevice(device));
     await saveTrips(device, buildStay(160));
 
-    await foregroundDevice(tablet);
+    await tablet.foregroundApp();
 
     expect(tablet.records.trips).toHaveLength(1);
     expect(listNotificationTitles(tablet)).toEqual([]);

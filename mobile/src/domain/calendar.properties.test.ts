@@ -14,24 +14,24 @@ const PROPERTY_OPTIONS = { seed: 183, numRuns: 150 };
 const LEAP_YEAR = 2028;
 const HOME_STATE = 'FL';
 
-const arbitraryDate = fc
+const dateArbitrary = fc
   .integer({ min: -40, max: 410 })
   .map(dayIndex => addDays(`${LEAP_YEAR}-01-01`, dayIndex));
-const arbitraryRange = fc
-  .tuple(arbitraryDate, fc.nat(45))
+const rangeArbitrary = fc
+  .tuple(dateArbitrary, fc.nat(45))
   .map(([startDate, extraDayCount]) => ({ startDate, endDate: addDays(startDate, extraDayCount) }));
-const arbitraryStay = fc
-  .tuple(fc.constantFrom('NY', 'NJ', HOME_STATE), arbitraryRange)
+const stayArbitrary = fc
+  .tuple(fc.constantFrom('NY', 'NJ', HOME_STATE), rangeArbitrary)
   .map(([state, range]) => ({ state, ...range }));
-const arbitraryCalendar = fc
+const calendarArbitrary = fc
   .record({
-    trips: fc.array(arbitraryStay.map(buildTrip)),
+    trips: fc.array(stayArbitrary.map(buildTrip)),
     abroadPeriods: fc.array(
-      arbitraryRange.map(range => ({ id: range.startDate, ...range })),
+      rangeArbitrary.map(range => ({ id: range.startDate, ...range })),
       { maxLength: 3 },
     ),
-    detectedStays: fc.array(arbitraryStay, { maxLength: 3 }),
-    today: arbitraryDate,
+    detectedStays: fc.array(stayArbitrary, { maxLength: 3 }),
+    today: dateArbitrary,
   })
   .map(({ detectedStays, today, ...records }) => {
     const travelLog = buildTravelLog(records);
@@ -65,7 +65,7 @@ function fillGaps(travelLog: TravelLog, gaps: DateRange[]) {
 
 test('gaps hold exactly the elapsed dates that are neither logged nor detected', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ travelLog, detectedStays, today, gaps }) => {
+    fc.property(calendarArbitrary, ({ travelLog, detectedStays, today, gaps }) => {
       expect(gaps.flatMap(expandRange)).toEqual(
         listUncoveredDates(travelLog, today, detectedStays),
       );
@@ -76,7 +76,7 @@ test('gaps hold exactly the elapsed dates that are neither logged nor detected',
 
 test('each gap has the states of its two adjacent dates', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ travelLog, gaps }) => {
+    fc.property(calendarArbitrary, ({ travelLog, gaps }) => {
       const expectedStates = gaps.map(gap => [
         findStatesOnDate(travelLog, addDays(gap.startDate, -1)),
         findStatesOnDate(travelLog, addDays(gap.endDate, 1)),
@@ -92,7 +92,7 @@ test('each gap has the states of its two adjacent dates', () => {
 
 test('coverage counts the elapsed dates and the unlogged ones among them', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ travelLog, today }) => {
+    fc.property(calendarArbitrary, ({ travelLog, today }) => {
       expect(getLogCoverage(travelLog, LEAP_YEAR, today)).toEqual({
         elapsedDayCount: listYearDates(LEAP_YEAR).filter(date => date <= today).length,
         unloggedDayCount: listUncoveredDates(travelLog, today).length,
@@ -104,7 +104,7 @@ test('coverage counts the elapsed dates and the unlogged ones among them', () =>
 
 test('filling all gaps leaves exactly the detected dates unlogged', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ travelLog, detectedStays, today, gaps }) => {
+    fc.property(calendarArbitrary, ({ travelLog, detectedStays, today, gaps }) => {
       const detectedDates = new Set(detectedStays.flatMap(expandRange));
 
       const filledLog = fillGaps(travelLog, gaps);
@@ -119,7 +119,7 @@ test('filling all gaps leaves exactly the detected dates unlogged', () => {
 
 test('every trip that fills a gap is valid', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ today, gaps }) => {
+    fc.property(calendarArbitrary, ({ today, gaps }) => {
       const trips = buildFillTrips(gaps, HOME_STATE);
 
       expect(trips.flatMap(trip => Object.values(validateTrip(trip, today)))).toEqual([]);
@@ -138,7 +138,7 @@ test('an empty leap year is filled by one valid trip', () => {
 
 test('the forecast equals the count and status after filling', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, ({ travelLog, today, gaps }) => {
+    fc.property(calendarArbitrary, ({ travelLog, today, gaps }) => {
       fc.pre(gaps.length > 0);
       const filledLog = fillGaps(travelLog, gaps);
       const homeTrips = filledLog.trips.filter(trip => trip.state === HOME_STATE);
@@ -156,7 +156,7 @@ test('the forecast equals the count and status after filling', () => {
 
 test('each date of a month has the states of the trips that contain it', () => {
   fc.assert(
-    fc.property(arbitraryCalendar, fc.integer({ min: 1, max: 12 }), (calendar, month) => {
+    fc.property(calendarArbitrary, fc.integer({ min: 1, max: 12 }), (calendar, month) => {
       const monthDates = listYearDates(LEAP_YEAR).filter(date => getMonth(date) === month);
 
       const days = buildCalendarDays(calendar, LEAP_YEAR, month, calendar.today);

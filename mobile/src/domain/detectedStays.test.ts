@@ -50,20 +50,27 @@ test('splits a stay that is too long for one trip', () => {
 });
 
 test('offers each unconfirmed, uncovered day exactly once', () => {
-  const anyState = fc.constantFrom<StateCode>('NY', 'NJ');
-  const anyDate = fc.nat(30).map(offset => addDays('2025-12-15', offset));
-  const anyDays = fc.uniqueArray(
-    fc.record({ id: fc.string(), state: anyState, date: anyDate, confirmed: fc.boolean() }),
+  const stateArbitrary = fc.constantFrom<StateCode>('NY', 'NJ');
+  const dateArbitrary = fc.nat(30).map(offset => addDays('2025-12-15', offset));
+  const daysArbitrary = fc.uniqueArray(
+    fc.record({
+      id: fc.string(),
+      state: stateArbitrary,
+      date: dateArbitrary,
+      confirmed: fc.boolean(),
+    }),
     { selector: getLocationDayKey, maxLength: 40, size: 'max' },
   );
-  const anyTrip = fc.tuple(anyState, anyDate, fc.nat(6)).map(([state, startDate, dayOffset]) => ({
-    state,
-    startDate,
-    endDate: addDays(startDate, dayOffset),
-  }));
+  const tripArbitrary = fc
+    .tuple(stateArbitrary, dateArbitrary, fc.nat(6))
+    .map(([state, startDate, dayOffset]) => ({
+      state,
+      startDate,
+      endDate: addDays(startDate, dayOffset),
+    }));
 
   fc.assert(
-    fc.property(anyDays, fc.array(anyTrip), (days, trips) => {
+    fc.property(daysArbitrary, fc.array(tripArbitrary), (days, trips) => {
       const expectedKeys = days
         .filter(day => !day.confirmed)
         .filter(

@@ -92,6 +92,7 @@ describe('for any new or edited trip', () => {
   test('the forecast equals the Dashboard after saving', () => {
     fc.assert(
       fc.property(scenarioArbitrary, ({ savedLog, forecasts }) => {
+        expect(forecasts).not.toHaveLength(0);
         for (const forecast of forecasts) {
           const summary = summarizeStates(savedLog, forecast.year, TODAY).find(
             ({ state }) => state === forecast.state,

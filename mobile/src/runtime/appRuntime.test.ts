@@ -59,8 +59,7 @@ test('a return to the foreground opens storage that was unreadable at launch', a
   await device.goOnline();
   readFailure.mockRestore();
 
-  device.phone.foregroundEvents.emit();
-  await waitUntilIdle();
+  await device.foregroundApp();
 
   expect(device.serverTrips).toHaveLength(1);
 });
@@ -70,8 +69,7 @@ test('a role change on another device closes the records and stops tracking', as
   await device.traveler.tracker.enableTracking().then(waitUntilIdle);
   device.serverAccount.user.role = 'professional';
 
-  device.phone.foregroundEvents.emit();
-  await waitUntilIdle();
+  await device.foregroundApp();
 
   expect(device.runtime.auth.getSession().traveler).toBeNull();
   expect(device.phone.positionListener).toBeNull();

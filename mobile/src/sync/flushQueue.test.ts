@@ -1,6 +1,7 @@
 import { buildTripFields } from '../../test/builders';
+import { buildApiError } from '../../test/faultInjection';
 import { startSecondDevice, startSignedUpDevice } from '../../test/testDevice';
-import { ApiError, createUnreachableError } from '../api/apiError';
+import { createUnreachableError } from '../api/apiError';
 import { flushQueue, UnsyncedChangesError } from './flushQueue';
 
 test('resolves once the server has a change whose first attempt failed', async () => {
@@ -16,7 +17,7 @@ test('resolves once the server has a change whose first attempt failed', async (
 
 test.each([
   ['is still pending', createUnreachableError()],
-  ['was rejected', new ApiError(422, { code: 'invalid_request', message: 'Check the dates.' })],
+  ['was rejected', buildApiError(422)],
 ])('rejects when a change %s', async (_description, error) => {
   const device = await startSignedUpDevice();
   const { actions, syncWorker, recordStore } = device.traveler;

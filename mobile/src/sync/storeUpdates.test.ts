@@ -24,6 +24,7 @@ test.each(['trips', 'locationDays', 'abroadPeriods'])(
     await device.traveler.actions.updateSettings({ remindersOn: false });
     await waitUntilIdle();
 
+    expect(previousRecords).toHaveProperty(listName);
     expect(device.records[listName]).toBe(previousRecords[listName]);
   },
 );

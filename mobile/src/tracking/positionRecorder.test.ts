@@ -1,7 +1,6 @@
 import { startSecondDevice, type TestDevice } from '../../test/testDevice';
 import {
   advanceClock,
-  foregroundDevice,
   HOBOKEN,
   HOUR_MS,
   installFakeClock,
@@ -129,7 +128,7 @@ describe('held positions', () => {
     await moveWhileGeocoderFails(device, { timestampMs: Date.parse('2026-03-03T02:30:00Z') });
 
     setTimeZone('Europe/Paris');
-    await foregroundDevice(device);
+    await device.foregroundApp();
 
     expect(listLocationDayKeys(device)).toEqual(['2026-03-02:NY']);
   });
@@ -142,7 +141,7 @@ describe('held positions', () => {
     await moveDevice(device);
 
     setItems.mockRestore();
-    await foregroundDevice(device);
+    await device.foregroundApp();
 
     expect(listLocationDayKeys(device)).toEqual(['2026-03-03:NY']);
   });
@@ -172,7 +171,7 @@ describe('privacy', () => {
 
     await recordEveryKindOfPosition(device);
 
-    const uploads = device.apiCalls.filter(({ name }) => name === 'saveLocationDays');
+    const uploads = device.listCalls('saveLocationDays');
     expect(uploads.flatMap(({ args }) => args)).toEqual(
       ['NY', 'NJ'].map(state => ({
         locationDays: [{ id: expect.any(String), date: '2026-03-03', state, confirmed: false }],

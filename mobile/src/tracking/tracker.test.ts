@@ -1,5 +1,5 @@
+import { signInAgain } from '../../test/syncScenarios';
 import {
-  CREDENTIALS,
   startSecondDevice,
   startSignedUpDevice,
   type TestDevice,
@@ -8,7 +8,6 @@ import {
 import {
   advanceClock,
   buildPosition,
-  foregroundDevice,
   HOBOKEN,
   HOUR_MS,
   installFakeClock,
@@ -28,12 +27,7 @@ async function changeRole({ runtime }: TestDevice, role: Role) {
 
 async function forceSignOut(device: TestDevice) {
   device.server.revokeSessions();
-  await foregroundDevice(device);
-}
-
-async function signInAgain(device: TestDevice) {
-  await device.runtime.auth.signIn(CREDENTIALS);
-  await waitUntilIdle();
+  await device.foregroundApp();
 }
 
 describe('checks', () => {
@@ -77,7 +71,7 @@ describe('checks', () => {
     const device = await startTrackingDevice();
     device.phone.currentPosition = buildPosition();
 
-    await foregroundDevice(device);
+    await device.foregroundApp();
 
     expect(listLocationDayKeys(device)).toEqual(['2026-03-03:NY']);
   });
@@ -89,7 +83,7 @@ describe('checks', () => {
       .spyOn(device.phone.services.location, 'startWatching')
       .mockRejectedValue(new Error('The foreground service did not start'));
 
-    await foregroundDevice(device);
+    await device.foregroundApp();
 
     expect(listLocationDayKeys(device)).toEqual(['2026-03-03:NY']);
   });
@@ -120,7 +114,7 @@ describe('turning on and off', () => {
     const tablet = await startSecondDevice(await startTrackingDevice());
     tablet.phone.currentPosition = buildPosition();
 
-    await foregroundDevice(tablet);
+    await tablet.foregroundApp();
 
     expect(tablet.records.settings.trackingOn).toBe(true);
     expect(tablet.phone.positionListener).toBeNull();

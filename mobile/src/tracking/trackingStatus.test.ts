@@ -1,7 +1,6 @@
 import type { TestDevice } from '../../test/testDevice';
 import {
   advanceClock,
-  foregroundDevice,
   HOBOKEN,
   HOUR_MS,
   installFakeClock,
@@ -17,11 +16,11 @@ const START_TIME = '2026-03-03T13:12:00Z';
 
 installFakeClock(START_TIME);
 
-function getProblem({ traveler }: TestDevice) {
+function getTrackingProblem({ traveler }: TestDevice) {
   return findTrackingProblem(traveler.tracker.store.getState());
 }
 
-function getDescription({ traveler }: TestDevice) {
+function getTrackingDescription({ traveler }: TestDevice) {
   // Some ICU versions put a narrow no-break space before AM.
   return describeTracking(traveler.tracker.store.getState(), getToday()).replace(/\s/g, ' ');
 }
@@ -35,7 +34,7 @@ function listScheduledNotifications({ phone }: TestDevice) {
 
 async function changePermission(device: TestDevice, permission: LocationPermission) {
   device.phone.locationPermission = permission;
-  await foregroundDevice(device);
+  await device.foregroundApp();
 }
 
 describe('the last check', () => {
@@ -53,7 +52,7 @@ describe('the last check', () => {
     await moveDevice(device, position);
     await device.restartApp();
 
-    expect(getDescription(device)).toBe(expectedText);
+    expect(getTrackingDescription(device)).toBe(expectedText);
   });
 
   test('is not replaced by an older position', async () => {
@@ -62,7 +61,7 @@ describe('the last check', () => {
 
     await moveDevice(device, { ...HOBOKEN, timestampMs: Date.now() - HOUR_MS });
 
-    expect(getDescription(device)).toBe('Last checked 8:12 AM, in New York');
+    expect(getTrackingDescription(device)).toBe('Last checked 8:12 AM, in New York');
   });
 });
 
@@ -116,7 +115,7 @@ describe('problems', () => {
 
     await changePermission(device, permission);
 
-    expect(getProblem(device)).toBe(expected);
+    expect(getTrackingProblem(device)).toBe(expected);
   });
 
   test('a restored permission restarts the watch', async () => {
@@ -125,7 +124,7 @@ describe('problems', () => {
 
     await changePermission(device, 'always');
 
-    expect(getProblem(device)).toBeNull();
+    expect(getTrackingProblem(device)).toBeNull();
     expect(device.phone.positionListener).not.toBeNull();
   });
 
@@ -137,7 +136,7 @@ describe('problems', () => {
 
     await advanceClock(hourCount * HOUR_MS);
 
-    expect(getProblem(device)).toBe(expected);
+    expect(getTrackingProblem(device)).toBe(expected);
   });
 
   test.each<[string, (device: TestDevice) => Promise<void>]>([
@@ -149,6 +148,6 @@ describe('problems', () => {
 
     await clearProblem(device);
 
-    expect(getProblem(device)).toBeNull();
+    expect(getTrackingProblem(device)).toBeNull();
   });
 });

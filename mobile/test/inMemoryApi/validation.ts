@@ -3,7 +3,7 @@ import { MAX_BATCH_SIZE } from '../../src/api/trips';
 import { addDays } from '../../src/domain/calendarDate';
 import { getToday } from '../../src/domain/clock';
 
-/** The server allows a day of slack for time zones. */
+/** The server has a tolerance of one day for time zones. */
 export function getValidationDate() {
   return addDays(getToday(), 1);
 }

@@ -36,7 +36,7 @@ describe('connectivity', () => {
   });
 });
 
-test('the life cycle reports only a return to the foreground', () => {
+test('the lifecycle reports only a return to the foreground', () => {
   createAppLifecycle().subscribeToForeground(listener);
 
   emitAppState('inactive');

@@ -23,7 +23,7 @@ export const FAULTS = {
   respond429: device => failNextStep(device, 'request', buildApiError(429)),
   respond500: device => failNextStep(device, 'request', buildApiError(500)),
   respond504AfterCommit: device => failNextStep(device, 'response', buildApiError(504)),
-  /** Spares a create, because the server never rejects the replay of one that it has stored. */
+  /** Skips a create, because the server never rejects the replay of one that it has stored. */
   async respond403(device) {
     const step = await device.process.takeNextStep('request');
     if (['createTrip', 'refreshTokens'].includes(String(step?.call?.name))) {

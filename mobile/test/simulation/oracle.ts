@@ -11,7 +11,7 @@ export interface RecordWrite {
   isDiscard?: boolean;
 }
 
-export interface Save {
+interface Save {
   deviceIndex: number;
   writes: RecordWrite[];
   /** Stays `unanswered` when the process is killed first. Such a save may or may not be stored. */

@@ -13,7 +13,7 @@ interface StepDetails {
   writePartially?(keyMask: number): void;
 }
 
-export interface Step extends StepDetails {
+interface Step extends StepDetails {
   complete(): void;
   fail(error: Error): void;
 }

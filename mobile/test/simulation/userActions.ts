@@ -16,7 +16,7 @@ import type { SimulatedDevice } from './simulatedDevice';
 
 const FIRST_DATE = '2025-01-01';
 
-export interface ActionContext extends Pick<TravelerSession, 'actions' | 'retryFailedOperations'> {
+interface ActionContext extends Pick<TravelerSession, 'actions' | 'retryFailedOperations'> {
   device: SimulatedDevice;
   records: LocalRecords;
   /** Differs for each event of a run, and is a valid threshold and warning margin. */

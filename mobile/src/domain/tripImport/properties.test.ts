@@ -11,22 +11,25 @@ import { planImport } from './planImport';
 
 const PROPERTY_OPTIONS = { seed: 183, numRuns: 300 };
 
-const syntaxCharacter = fc.constantFrom(...'",;|\t\r\n \'=+-@\u00A0\uFEFF\uFFFD');
-const anyCharacter = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 });
-const storableCharacter = anyCharacter.filter(character => character !== '\0');
-const freeText = fc.option(
+const syntaxCharacterArbitrary = fc.constantFrom(...'",;|\t\r\n \'=+-@\u00A0\uFEFF\uFFFD');
+const characterArbitrary = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 });
+const storableCharacterArbitrary = characterArbitrary.filter(character => character !== '\0');
+const freeTextArbitrary = fc.option(
   fc.oneof(
-    fc.string({ unit: fc.oneof(syntaxCharacter, storableCharacter), minLength: 1 }),
+    fc.string({
+      unit: fc.oneof(syntaxCharacterArbitrary, storableCharacterArbitrary),
+      minLength: 1,
+    }),
     fc.constantFrom('Total', 'N/A', 'safe', 'start_date', 'sep=;'),
   ),
 );
-const arbitraryTrip = fc
+const tripArbitrary = fc
   .record({
     state: fc.constantFrom(...STATE_CODES),
-    city: freeText,
+    city: freeTextArbitrary,
     purpose: fc.constantFrom(...TRIP_PURPOSES),
     incomeCents: fc.option(fc.integer({ min: 0, max: 10_000_000_000 })),
-    notes: freeText,
+    notes: freeTextArbitrary,
     dayIndex: fc.nat(364),
     radiusDays: fc.nat(180),
   })
@@ -38,18 +41,18 @@ const arbitraryTrip = fc
     }),
   );
 // The first trip occurs twice, since identical trips must both survive.
-const arbitraryLog = fc
-  .array(arbitraryTrip)
+const logArbitrary = fc
+  .array(tripArbitrary)
   .map(trips => buildTravelLog({ trips: [...trips, ...trips.slice(0, 1)] }));
 
-const cellText = fc.oneof(
+const cellTextArbitrary = fc.oneof(
   fc.constantFrom('2026-03-03', '17/3/26', '0000-00-00', '9999-12-31', 'NY', 'Total', '5.755,00'),
-  fc.string({ unit: fc.oneof(syntaxCharacter, anyCharacter), maxLength: 3 }),
+  fc.string({ unit: fc.oneof(syntaxCharacterArbitrary, characterArbitrary), maxLength: 3 }),
 );
-const csvLikeText = fc
+const csvLikeTextArbitrary = fc
   .tuple(
     fc.constantFrom('', 'sep="\nDate', 'Date,Notes,Income', 'Start,End,Location,Country,Purpose'),
-    fc.array(fc.array(cellText, { maxLength: 5 })),
+    fc.array(fc.array(cellTextArbitrary, { maxLength: 5 })),
   )
   .map(([header, rows]) => [header, ...rows.map(cells => cells.join(','))].join('\n'));
 
@@ -58,7 +61,7 @@ function serializeTrips(trips: readonly TripFields[]) {
 }
 
 test('an export imports back to the same trips', () => {
-  const property = fc.property(arbitraryLog, travelLog => {
+  const property = fc.property(logArbitrary, travelLog => {
     const parsed = parseTripsCsv(buildTripsCsv(travelLog, 2026), { today: TODAY });
 
     const { tripsToAdd } = planImport(parsed, buildTravelLog());
@@ -71,7 +74,7 @@ test('an export imports back to the same trips', () => {
 });
 
 test('an export adds nothing to the log that it came from', () => {
-  const property = fc.property(arbitraryLog, travelLog => {
+  const property = fc.property(logArbitrary, travelLog => {
     const parsed = parseTripsCsv(buildTripsCsv(travelLog, 2026), { today: TODAY });
 
     expect(planImport(parsed, travelLog).tripsToAdd).toEqual([]);
@@ -81,11 +84,14 @@ test('an export adds nothing to the log that it came from', () => {
 });
 
 test('no text makes the parser throw or return an invalid trip', () => {
-  const property = fc.property(fc.oneof(csvLikeText, fc.string({ unit: 'binary' })), text => {
-    const { trips } = parseTripsCsv(text, { today: TODAY, defaultState: 'TX' });
+  const property = fc.property(
+    fc.oneof(csvLikeTextArbitrary, fc.string({ unit: 'binary' })),
+    text => {
+      const { trips } = parseTripsCsv(text, { today: TODAY, defaultState: 'TX' });
 
-    expect(trips.flatMap(trip => Object.values(validateTrip(trip, TODAY)))).toEqual([]);
-  });
+      expect(trips.flatMap(trip => Object.values(validateTrip(trip, TODAY)))).toEqual([]);
+    },
+  );
 
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 2000 });
 });

@@ -1,12 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
-import { startSignedUpDevice, type TestDevice, waitUntilIdle } from '../../../test/testDevice';
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import { startSignedUpDevice, type TestDevice } from '../../../test/testDevice';
 import { generateTripsCsv } from '../../../test/tripsCsv';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
-  await act(waitUntilIdle);
-}
 
 async function openOfflinePreview(rowCount: number) {
   const text = generateTripsCsv(rowCount);

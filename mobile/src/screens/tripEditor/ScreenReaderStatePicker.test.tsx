@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
-import { pressButton, renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
+import { pressButton } from '../../../test/renderApp';
+import { renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
 
 test("lets a screen reader user change a trip's state without the dropdown", async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);

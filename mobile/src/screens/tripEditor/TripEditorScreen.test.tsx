@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
+import { pressButton } from '../../../test/renderApp';
+import { renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
 import { startSecondDevice, type TestDevice, waitUntilIdle } from '../../../test/testDevice';
 import { addDays } from '../../domain/calendarDate';
 

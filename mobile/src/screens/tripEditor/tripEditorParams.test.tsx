@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { buildTripFields } from '../../../test/builders';
-import { pressButton } from '../../../test/renderTrips';
+import { pressButton } from '../../../test/renderApp';
 import { startSignedUpDevice, type TestDevice, waitUntilIdle } from '../../../test/testDevice';
 import { SessionProvider } from '../../components/SessionProvider';
 import { ToastProvider } from '../../components/Toast';

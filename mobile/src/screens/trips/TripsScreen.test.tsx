@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton, renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
+import { buildApiError } from '../../../test/faultInjection';
+import { pressButton } from '../../../test/renderApp';
+import { renderTripsTab, runTripRowAction } from '../../../test/renderTrips';
 import { type TestDevice, waitUntilIdle } from '../../../test/testDevice';
-import { ApiError } from '../../api/apiError';
 
 async function renderFailedChanges(
   applyChanges: (actions: TestDevice['traveler']['actions']) => Promise<void>,
 ) {
   const device = await renderTripsTab();
-  device.transport = () =>
-    Promise.reject(new ApiError(422, { code: 'invalid_request', message: 'Check this value.' }));
+  device.transport = () => Promise.reject(buildApiError(422));
   await act(async () => {
     await applyChanges(device.traveler.actions);
     await waitUntilIdle();
