@@ -7,7 +7,7 @@ import {
 } from './calendarDate';
 import { splitIntoChunks } from './collections';
 import { containsDate, type DateRange, hasOverlap, listDates } from './dateRange';
-import { isHigherStatus } from './residencyStatus';
+import { compareStatuses } from './residencyStatus';
 import { type StateSummary, summarizeStates } from './stateSummary';
 import type { AbroadPeriod, TravelLog } from './travelLog';
 import type { Stay, Trip } from './trip';
@@ -43,10 +43,7 @@ function compareByUrgency(first: StateSummary, second: StateSummary): number {
   if (first.isHomeState !== second.isHomeState) {
     return first.isHomeState ? 1 : -1;
   }
-  if (first.status === second.status) {
-    return 0;
-  }
-  return isHigherStatus(first.status, second.status) ? -1 : 1;
+  return compareStatuses(first.status, second.status);
 }
 
 export function buildCalendarDays(

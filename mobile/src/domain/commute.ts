@@ -8,7 +8,7 @@ import { findUnloggedRanges } from './unloggedDays';
 
 const MIN_COMMUTE_GAP_COUNT = 2;
 
-export interface Commute {
+interface Commute {
   state: StateCode;
   /** The gaps joined with the dates in `state`, up to today, that the home state does not have. */
   homeRanges: DateRange[];

@@ -53,8 +53,3 @@ export function findDetectedStays(
       compareDates(second.endDate, first.endDate) || (first.state < second.state ? -1 : 1),
   );
 }
-
-/** A date in two states counts twice, as it does in the day counts. */
-export function countStayDays(stays: readonly Stay[]): number {
-  return stays.reduce((total, stay) => total + countDays(stay), 0);
-}

@@ -10,12 +10,12 @@ const SUGGESTION_REASONS = ['before', 'after', 'home'] as const;
 
 export type SuggestionReason = (typeof SUGGESTION_REASONS)[number];
 
-export interface FillSuggestion {
+interface FillSuggestion {
   state: StateCode;
   reasons: SuggestionReason[];
 }
 
-export interface FillForecast {
+interface FillForecast {
   dayCount: number;
   thresholdDays: number;
   status: ResidencyStatus;

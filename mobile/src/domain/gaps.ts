@@ -15,7 +15,7 @@ export interface Gap extends DateRange {
   statesAfter: StateCode[];
 }
 
-export interface LogCoverage {
+interface LogCoverage {
   elapsedDayCount: number;
   /** Includes dates that have only an unconfirmed detected day. */
   unloggedDayCount: number;

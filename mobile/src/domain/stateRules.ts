@@ -1,6 +1,6 @@
 import type { StateCode } from './states';
 
-export interface StateRule {
+interface StateRule {
   text: string;
   citation?: string;
 }

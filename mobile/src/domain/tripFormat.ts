@@ -10,7 +10,7 @@ const SOURCE_LABELS: Record<TripSource, string> = {
   location: 'Detected by location',
 };
 
-export interface TripDetail {
+interface TripDetail {
   label: string;
   value: string;
   isDifferent?: boolean;

@@ -1,6 +1,6 @@
 import { countDistinctDays, getYearRange, mergeRanges, sumDays } from './dateRange';
 import { countPlannedDays, filterByYear, groupStaysByState } from './dayCounts';
-import { isHigherStatus, type ResidencyStatus } from './residencyStatus';
+import { compareStatuses, type ResidencyStatus } from './residencyStatus';
 import { getStateProgress, type StateProgress, type YearQuery } from './stateProgress';
 import { findUnloggedRanges } from './unloggedDays';
 
@@ -20,14 +20,6 @@ function countProjectedDays({ dayCount, detectedIncrease }: StateProgress): numb
 
 function getProjectedStatus({ status, detectedIncrease }: StateProgress): ResidencyStatus {
   return detectedIncrease?.status ?? status;
-}
-
-/** Puts the higher status first. */
-function compareStatuses(first: ResidencyStatus, second: ResidencyStatus): number {
-  if (first === second) {
-    return 0;
-  }
-  return isHigherStatus(first, second) ? -1 : 1;
 }
 
 function compareRows(first: StateProgress, second: StateProgress): number {

@@ -19,7 +19,7 @@ interface DatedPosition extends Omit<Position, 'speedMetersPerSecond'> {
 }
 
 /** Turns positions into LocationDays. Calls must not overlap. */
-export interface PositionRecorder {
+interface PositionRecorder {
   /** Holds a position that cannot be geocoded or saved, and retries those held earlier. */
   recordPosition(position: Position): Promise<void>;
   retryHeldPositions(): Promise<void>;

@@ -5,7 +5,7 @@ import type { JsonStorage } from '../stores/jsonStorage';
 
 const STORAGE_KEY = 'tracking';
 
-export interface PositionCheck {
+interface PositionCheck {
   timestampMs: number;
   /** null for a position outside the 50 states and DC. */
   state: StateCode | null;

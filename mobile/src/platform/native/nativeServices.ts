@@ -13,7 +13,7 @@ import { createLocationService } from './location/locationService';
 import { createNotifications } from './notifications';
 import { createSecureStorage } from './secureStorage';
 
-export interface NativeServices extends PlatformServices {
+interface NativeServices extends PlatformServices {
   incomingLinks: LinkQueue;
 }
 

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { countStayDays } from '../../domain/detectedStays';
+import { sumDays } from '../../domain/dateRange';
 import type { TripExtension } from '../../domain/stayConfirmation';
 import type { Stay } from '../../domain/trip';
 import { useDetectedStays } from '../../hooks/useDetectedStays';
@@ -50,7 +50,7 @@ export function DetectedDaysBanner(): ReactElement {
           />
           {stays.length > 1 && (
             <ReviewLink
-              dayCount={countStayDays(stays)}
+              dayCount={sumDays(stays)}
               onPress={() => navigation.navigate('DetectedDays')}
             />
           )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { countStayDays } from '../../domain/detectedStays';
+import { sumDays } from '../../domain/dateRange';
 import type { ConfirmationPlan } from '../../domain/stayConfirmation';
 import { formatCount } from '../../domain/text';
 import type { Stay } from '../../domain/trip';
@@ -27,7 +27,7 @@ export function DetectedDaysScreen({ navigation }: StackScreenProps<'DetectedDay
   const stays = useDetectedStays();
   const selection = useStaySelection(stays);
   const plan = useConfirmationPlan(selection.selectedStays);
-  const selectedDayCount = countStayDays(selection.selectedStays);
+  const selectedDayCount = sumDays(selection.selectedStays);
   const hasSelection = selectedDayCount > 0;
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

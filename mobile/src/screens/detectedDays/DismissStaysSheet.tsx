@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { countStayDays } from '../../domain/detectedStays';
+import { sumDays } from '../../domain/dateRange';
 import { formatCount } from '../../domain/text';
 import type { Stay } from '../../domain/trip';
 import { useShowToast } from '../../hooks/useToast';
@@ -18,7 +18,7 @@ export function DismissStaysSheet({ stays, onClose }: DismissStaysSheetProps): R
   const { actions } = useTraveler();
   const showToast = useShowToast();
   const today = useToday();
-  const dayCount = countStayDays(stays);
+  const dayCount = sumDays(stays);
   const subject =
     stays.length === 1 ? describeStay(stays[0], today) : formatCount(stays.length, 'stay');
 

@@ -15,7 +15,7 @@ export interface PreviewHeading {
   isExpanded: boolean;
 }
 
-export type PreviewItem =
+type PreviewItem =
   PreviewHeading | { type: 'row'; entry: PreviewEntry; isFirst: boolean; isLast: boolean };
 
 interface PreviewSection {

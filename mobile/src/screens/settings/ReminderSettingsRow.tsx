@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useRecords, useTraveler } from '../../hooks/useTraveler';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -10,17 +9,12 @@ export function ReminderSettingsRow(): ReactElement {
   const { settings } = useRecords();
   return (
     <>
-      <ListRow
+      <ToggleRow
         icon={Mail}
         title="Weekly reminder"
         description={settings.remindersOn ? 'By email at 9:00 AM' : 'No reminder emails'}
-        trailing={
-          <Toggle
-            accessibilityLabel="Weekly reminder"
-            isOn={settings.remindersOn}
-            onChange={remindersOn => actions.updateSettings({ remindersOn })}
-          />
-        }
+        isOn={settings.remindersOn}
+        onChange={remindersOn => actions.updateSettings({ remindersOn })}
       />
       {settings.remindersOn && (
         <WeekdayPicker

@@ -17,7 +17,7 @@ const SERVICE_OPTIONS: BackgroundTaskOptions = {
   foregroundServiceType: ['location'],
 };
 
-export interface ForegroundService {
+interface ForegroundService {
   setRunning(shouldRun: boolean): Promise<void>;
 }
 
