@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   createProfessional,
   createTraveler,
@@ -12,6 +11,7 @@ import {
   openDeleteAccount,
   openSettings,
   openSettingsWithUnsyncedChange,
+  readDeviceStorage,
   saveSharedFile,
   seedLink,
   seedTrips,
@@ -19,10 +19,6 @@ import {
   test,
   updateDevice,
 } from './support';
-
-async function readDeviceStorage(page: Page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
-}
 
 async function createTravelerWithTrip() {
   const traveler = await createTraveler();
@@ -64,9 +60,9 @@ test.describe('account deletion', () => {
     await getWelcomeHeading(page).waitFor();
     await foregroundApp(secondPage);
 
-    for (const device of [page, secondPage]) {
-      await expect(device.getByText('Your account was deleted')).toBeVisible();
-      expect(await readDeviceStorage(device)).not.toContain(traveler.id);
+    for (const devicePage of [page, secondPage]) {
+      await expect(devicePage.getByText('Your account was deleted')).toBeVisible();
+      expect(await readDeviceStorage(devicePage)).not.toContain(traveler.id);
     }
   });
 

@@ -6,7 +6,7 @@ import {
   getSelectedTab,
   getStateRow,
   openAccount,
-  openDashboardInSeptember,
+  openAppInSeptember,
   pressNotification,
   seedDetectedStay,
   seedTrips,
@@ -32,7 +32,7 @@ test('190 detected days ask for a review, and confirming them gives the real ale
 }) => {
   const account = await createTraveler();
   await seedDetectedStay(account, { state: 'NY', startDate: '2026-01-01', endDate: '2026-07-09' });
-  await openDashboardInSeptember(page, account);
+  await openAppInSeptember(page, account);
   await expect(getStateRow(page, 'New York')).toHaveAccessibleName(/, 0 of 183 .*190 detected/);
   await updateDevice(page, { notificationPermission: 'granted' });
 

@@ -10,8 +10,8 @@ import {
   listServerTrips,
   openCalendarInSeptember,
   openTab,
-  saveTrip,
   pickState,
+  saveTrip,
   seedAbroadPeriod,
   seedDetectedStay,
   seedLocationDays,
@@ -154,9 +154,9 @@ test('a stay abroad closes the gap and syncs to another device', async ({
 
   await expect(page.getByText('Every day is logged')).toBeVisible();
   await expect.poll(() => listServerAbroadPeriods(account)).toMatchObject([GAP]);
-  const secondDevice = await openSecondDevice();
-  await openCalendarInSeptember(secondDevice, account);
-  await expect(getDateCell(secondDevice, GAP.startDate)).toHaveAccessibleName(
+  const secondPage = await openSecondDevice();
+  await openCalendarInSeptember(secondPage, account);
+  await expect(getDateCell(secondPage, GAP.startDate)).toHaveAccessibleName(
     'Friday, September 11, 2026, Outside the US',
   );
 });

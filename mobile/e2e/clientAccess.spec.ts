@@ -18,7 +18,7 @@ import {
   openClientInSeptember,
   openInviteTab,
   openTab,
-  removeLinkOnServer,
+  removeServerLink,
   seedLink,
   seedTrips,
   selectClientView,
@@ -81,7 +81,7 @@ for (const buttonName of ['Export CSV', 'Report', /^New York, 5 of/]) {
   test(`hides an unlinked client's data on a press of ${buttonName}`, async ({ page }) => {
     const accounts = await createLinkedAccounts([buildTrip()]);
     await openClientInSeptember(page, accounts);
-    await removeLinkOnServer(accounts.traveler);
+    await removeServerLink(accounts.traveler);
     await page.route(CLIENT_LIST_URL, route => route.abort());
 
     await getButton(page, buttonName).click();
@@ -116,7 +116,7 @@ test('removes a client who has just deleted their account', async ({ page }) => 
 test('opens a removed client again after a new link', async ({ page }) => {
   const { professional, traveler } = await createLinkedAccounts([buildTrip()]);
   await openClientInSeptember(page, { professional, traveler });
-  await removeLinkOnServer(traveler);
+  await removeServerLink(traveler);
   await foregroundApp(page);
   await getHeading(page, 'Link removed').waitFor();
 

@@ -5,8 +5,8 @@ import {
   expect,
   getButton,
   getShareSheet,
+  openAppInSeptember,
   openClientInSeptember,
-  openDashboardInSeptember,
   saveSharedFile,
   seedClient,
   test,
@@ -51,7 +51,7 @@ test("exports every client's days per state in one file", async ({ page }) => {
     buildTripOfLength('TX', 4),
   ]);
   const travelerWithoutTrips = await seedClient(professional, 'Avery Kim');
-  await openDashboardInSeptember(page, professional);
+  await openAppInSeptember(page, professional);
 
   await getButton(page, /^Export all/).click();
 

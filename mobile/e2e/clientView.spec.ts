@@ -11,6 +11,7 @@ import {
   openApp,
   openClient,
   openClientInSeptember,
+  readDeviceStorage,
   seedLocationDays,
   seedSettings,
   seedThresholds,
@@ -70,14 +71,14 @@ test('shows the calendar without detected days or a way to fill a gap', async ({
   await expect(page.getByText(/Detected|Texas|Fill in/)).toHaveCount(0);
 });
 
-test("stores none of a client's data on the professional's device", async ({ page, context }) => {
+test("stores none of a client's data on the professional's device", async ({ page }) => {
   const trip = buildTrip({ city: 'Poughkeepsie' });
   const { professional, traveler } = await createLinkedAccounts([trip]);
   await openClientInSeptember(page, { professional, traveler });
   await selectClientView(page, 'Trips');
   await getTripRow(page, trip).click();
 
-  const storedText = JSON.stringify(await context.storageState({ indexedDB: true }));
+  const storedText = await readDeviceStorage(page);
 
   const clientValues = [traveler.id, traveler.email, traveler.displayName, trip.id, 'Poughkeepsie'];
   expect(storedText).toContain(professional.email);

@@ -11,7 +11,7 @@ import {
   getHeading,
   getStateRow,
   openApp,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openTab,
   seedClient,
   seedSettings,
@@ -26,7 +26,7 @@ test('lists the most urgent clients first, and none without trips as Safe', asyn
   await seedClient(professional, 'Casey Nguyen', [buildTripOfLength('NY', 160)]);
   await seedClient(professional, 'Drew Okafor', [buildTripOfLength('NY', 183)]);
 
-  await openDashboardInSeptember(page, professional);
+  await openAppInSeptember(page, professional);
 
   await expect(getClientRows(page)).toHaveText([
     /Drew Okafor.*1 Reached/,
@@ -40,7 +40,7 @@ test('names a home state past its threshold without making the client urgent', a
   const { professional, traveler } = await createLinkedAccounts([buildTripOfLength('FL', 200)]);
   await seedSettings(traveler, { homeState: 'FL' });
 
-  await openDashboardInSeptember(page, professional);
+  await openAppInSeptember(page, professional);
 
   await expect(getClientRows(page)).toHaveAccessibleName(
     'Taylor Brooks, 1 trip, Safe, home state Florida, 200 days',
@@ -49,7 +49,7 @@ test('names a home state past its threshold without making the client urgent', a
 
 test('opens a client in the year chosen for the list', async ({ page }) => {
   const { professional } = await createLinkedAccounts([buildTripOfLength('NY', 190, '2025-01-01')]);
-  await openDashboardInSeptember(page, professional);
+  await openAppInSeptember(page, professional);
 
   await selectYear(page, 2025);
   await getButton(page, 'Taylor Brooks, 1 trip, 1 Reached').click();

@@ -17,12 +17,12 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
 });
 
-function getApp(page: Page) {
+function getAppFrame(page: Page) {
   return page.getByTitle('Stayline app').contentFrame();
 }
 
-function getDeviceState(page: Page) {
-  return getApp(page)
+function getFrameDeviceState(page: Page) {
+  return getAppFrame(page)
     .locator('body')
     .evaluate(() => window.previewControls.getDeviceState());
 }
@@ -42,11 +42,11 @@ test('shows the app without the panel at phone width', async ({ page }) => {
 
 test('switches from one test login to another with one click', async ({ page }) => {
   await page.getByRole('button', { name: 'Sign in as Sam Rivera' }).click();
-  await expect(getApp(page).getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  await expect(getAppFrame(page).getByRole('tab', { name: 'Dashboard' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Sign in as Alex Morgan' }).click();
 
-  await expect(getApp(page).getByRole('tab', { name: 'Clients' })).toBeVisible();
+  await expect(getAppFrame(page).getByRole('tab', { name: 'Clients' })).toBeVisible();
 });
 
 test("fails the app's requests in airplane mode", async ({ page }) => {
@@ -72,33 +72,33 @@ test("opens a mail's button in the app", async ({ page }) => {
 
   await page.getByTitle('Mail body').contentFrame().getByRole('link', { name: 'Review' }).click();
 
-  await expect(getApp(page).getByText('You have an invite')).toBeVisible();
+  await expect(getAppFrame(page).getByText('You have an invite')).toBeVisible();
 });
 
 test('opens a typed link in the app', async ({ page }) => {
   await page.getByLabel('Link').fill(INVITE_LINK);
   await page.getByRole('button', { name: 'Open link' }).click();
 
-  await expect(getApp(page).getByText('You have an invite')).toBeVisible();
+  await expect(getAppFrame(page).getByText('You have an invite')).toBeVisible();
 });
 
 test('does not open the launch link again after a restart', async ({ page }) => {
   await page.goto(`/?link=${INVITE_LINK}`);
-  await expect(getApp(page).getByText('You have an invite')).toBeVisible();
+  await expect(getAppFrame(page).getByText('You have an invite')).toBeVisible();
 
   await Promise.all([
     page.waitForEvent('framenavigated'),
     page.getByRole('button', { name: 'Restart app' }).click(),
   ]);
 
-  await expect(getApp(page).getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await expect(getApp(page).getByText('You have an invite')).toBeHidden();
+  await expect(getAppFrame(page).getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(getAppFrame(page).getByText('You have an invite')).toBeHidden();
 });
 
 test('sets a named position', async ({ page }) => {
   await getChip(page, 'Place', 'Miami').click();
 
-  expect((await getDeviceState(page)).position).toEqual(NAMED_POSITIONS.Miami);
+  expect((await getFrameDeviceState(page)).position).toEqual(NAMED_POSITIONS.Miami);
 });
 
 test('sets typed coordinates with their date', async ({ page }) => {
@@ -107,7 +107,7 @@ test('sets typed coordinates with their date', async ({ page }) => {
   await page.getByLabel('Date').fill('2026-03-03');
   await page.getByRole('button', { name: 'Set position' }).click();
 
-  expect((await getDeviceState(page)).position).toEqual({
+  expect((await getFrameDeviceState(page)).position).toEqual({
     latitude: 48.86,
     longitude: -113.436,
     date: '2026-03-03',
@@ -124,7 +124,7 @@ test('keeps permissions and answers after a reload', async ({ page }) => {
     'aria-pressed',
     'true',
   );
-  expect(await getDeviceState(page)).toMatchObject({
+  expect(await getFrameDeviceState(page)).toMatchObject({
     locationAnswer: 'denied',
     notificationPermission: 'granted',
   });

@@ -4,7 +4,7 @@ import {
   expect,
   getStateRow,
   getThresholdCard,
-  openDashboardInSeptember,
+  openAppInSeptember,
   seedDetectedStay,
   seedSettings,
   seedTrips,
@@ -14,7 +14,7 @@ import {
 } from './support';
 
 test('shows the days left in the state closest to its threshold', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
 
   await expect(getThresholdCard(page)).toHaveAccessibleName(
     'closest to threshold, Approaching, 25 more days in New York would reach your 183-day threshold, 132 so far + 26 planned',
@@ -22,7 +22,7 @@ test('shows the days left in the state closest to its threshold', async ({ page 
 });
 
 test('counts the selected year', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
   await expect(getStateRow(page, 'New York')).toContainText('158 / 183');
 
   await selectYear(page, 2025);
@@ -37,13 +37,13 @@ test('names the year when its trips are all in other years', async ({ page }) =>
   const traveler = await createTraveler();
   await seedTrips(traveler, [{ startDate: '2025-03-03', endDate: '2025-03-07' }]);
 
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
 
   await expect(page.getByRole('heading', { name: 'No trips in 2026' })).toBeVisible();
 });
 
 test('opens the calendar from the days not logged', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
 
   await page.getByRole('button', { name: '3 days not logged' }).click();
 
@@ -58,7 +58,7 @@ test('treats the home state as a milestone and leaves it out of the card', async
   ]);
   await seedSettings(traveler, { homeState: 'FL' });
 
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
 
   await expect(getStateRow(page, 'Florida')).toHaveAccessibleName(
     'Florida, 190 of 183 days, Reached, Home, Milestone met',
@@ -70,7 +70,7 @@ test('warns on the card when the days not logged could reach the threshold', asy
   const traveler = await createTraveler();
   await seedTrips(traveler, [{ state: 'NY', startDate: '2026-01-01', endDate: '2026-04-30' }]);
 
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
 
   await expect(getThresholdCard(page)).toContainText(
     '147 days not logged could take New York to its threshold',
@@ -81,7 +81,7 @@ test('says what 190 detected days would do when no trip is logged', async ({ pag
   const traveler = await createTraveler();
   await seedDetectedStay(traveler, { state: 'NY', startDate: '2026-01-01', endDate: '2026-07-09' });
 
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
 
   await expect(getStateRow(page, 'New York')).toContainText('0 / 183');
   await expect(getStateRow(page, 'New York')).toContainText(
@@ -92,7 +92,7 @@ test('says what 190 detected days would do when no trip is logged', async ({ pag
 test('reports a failed first sync instead of "No trips yet"', async ({ page }) => {
   await page.route(TRIP_PULL_URL, route => route.abort());
 
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
 
   await expect(page.getByRole('heading', { name: "Couldn't load your trips" })).toBeVisible();
   await expect(page.getByText('No trips yet')).toBeHidden();

@@ -8,10 +8,11 @@ import {
   getShareSheet,
   importTrips,
   openShareTab,
-  rejectNewTrips,
+  rejectNextTrip,
   saveSharedFile,
   seedTrips,
   test,
+  TRIP_PULL_URL,
   updateDevice,
   waitForFirstSync,
 } from './support';
@@ -69,7 +70,7 @@ test('preselects the latest year with a trip when the current year has none', as
 });
 
 test('refuses a CSV before the first sync', async ({ page }) => {
-  await page.route(/\/trips\?/, route => route.abort());
+  await page.route(TRIP_PULL_URL, route => route.abort());
   await openShareTab(page, await createTraveler());
 
   await getRecordsRow(page, 'Export CSV').click();
@@ -115,7 +116,7 @@ test('refuses a report when a pending trip cannot be sent', async ({ page }) => 
 
 test('refuses a report while the server has rejected a trip', async ({ page }) => {
   await openShareTab(page, await createTraveler());
-  await rejectNewTrips(page);
+  await rejectNextTrip(page);
   await importTrips(page, generateTripsCsv(1));
 
   await getRecordsRow(page, 'Residency report').click();

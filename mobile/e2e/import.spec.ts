@@ -86,7 +86,7 @@ test('finds nothing to add in a file that was already imported with a chosen pur
   await chooseImportFile(page, MESSY_CSV);
 
   await expect(page.getByText('Nothing new to add')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Import \d/ })).toBeHidden();
+  await expect(getButton(page, /^Import \d/)).toBeHidden();
 });
 
 test('applies the chosen date order, state and purpose', async ({ page }) => {

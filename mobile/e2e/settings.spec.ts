@@ -4,9 +4,9 @@ import {
   expect,
   foregroundApp,
   getButton,
+  getDeviceState,
   getDeviceYear,
   getServerSettings,
-  getShownNotifications,
   getStateRow,
   hideNotification,
   openSettings,
@@ -45,7 +45,7 @@ test('acceptance 5: a lower threshold and margin make New York Approaching, with
   await openTab(page, 'Dashboard');
 
   await expect(getStateRow(page, 'New York')).toHaveAccessibleName(/7 of 10 days, Approaching/);
-  expect(await getShownNotifications(page)).toMatchObject([
+  expect((await getDeviceState(page)).shownNotifications).toMatchObject([
     { title: 'Approaching your New York threshold' },
   ]);
 });
@@ -62,15 +62,15 @@ test('keeps both changes when two devices change different settings offline', as
   await editRowValue(secondPage, 'Warning margin', '45');
   await secondPage.getByText('1 change not synced').waitFor();
 
-  for (const device of [page, secondPage]) {
-    await updateDevice(device, { isOnline: true });
-    await waitUntilSynced(device);
+  for (const devicePage of [page, secondPage]) {
+    await updateDevice(devicePage, { isOnline: true });
+    await waitUntilSynced(devicePage);
   }
   await foregroundApp(page);
 
-  for (const device of [page, secondPage]) {
-    await expect(getButton(device, 'Warning margin, 45 days')).toBeVisible();
-    await expect(device.getByRole('radio', { name: 'Friday' })).toBeChecked();
+  for (const devicePage of [page, secondPage]) {
+    await expect(getButton(devicePage, 'Warning margin, 45 days')).toBeVisible();
+    await expect(devicePage.getByRole('radio', { name: 'Friday' })).toBeChecked();
   }
 });
 

@@ -97,6 +97,7 @@ test("scrolls back to the code's error on a small phone", async ({ page }) => {
 test('links on Accept of a pending invite', async ({ page }) => {
   const { traveler } = await createInvitedTraveler({ isEmailConfirmed: true });
   await openShareTab(page, traveler);
+  await page.getByRole('heading', { name: 'Pending invite' }).waitFor();
 
   await getButton(page, /^Accept invite/).click();
 
@@ -107,6 +108,7 @@ test('links on Accept of a pending invite', async ({ page }) => {
 test('shares nothing on Decline of a pending invite', async ({ page }) => {
   const { traveler } = await createInvitedTraveler({ isEmailConfirmed: true });
   await openShareTab(page, traveler);
+  await page.getByRole('heading', { name: 'Pending invite' }).waitFor();
 
   await getButton(page, /^Decline invite/).click();
 

@@ -3,14 +3,14 @@ import {
   expect,
   getStateRow,
   getTripRow,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openNewTrip,
   selectYear,
   test,
 } from './support';
 
 test.beforeEach(async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
 });
 
 test("shows a state's earliest threshold date, income, year and rule", async ({ page }) => {

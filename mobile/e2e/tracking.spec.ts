@@ -1,8 +1,10 @@
+import type { Page } from '@playwright/test';
 import {
   createTraveler,
   expect,
   getButton,
   getDetectedDaysBanner,
+  getDeviceState,
   getDeviceToday,
   getNotificationBanner,
   getStateRow,
@@ -49,34 +51,56 @@ test('asks for no permission when the explanation is declined', async ({ page })
   await getButton(page, 'Not now').click();
 
   await expect(getTrackingToggle(page)).not.toBeChecked();
-  const device = await page.evaluate(() => window.previewControls.getDeviceState());
-  expect(device.locationPermission).toBe('denied');
+  expect((await getDeviceState(page)).locationPermission).toBe('denied');
 });
 
-test('a position becomes a counted trip through the banner, and is never uploaded', async ({
-  page,
-}) => {
-  const account = await createTraveler();
-  const requestTexts: string[] = [];
-  page.on('request', request => requestTexts.push(`${request.url()} ${request.postData()}`));
-  await openApp(page, account);
-  await updateDevice(page, { position: NAMED_POSITIONS.Hoboken });
+test.describe('a position in Hoboken', () => {
+  async function trackPosition(page: Page) {
+    await updateDevice(page, { position: NAMED_POSITIONS.Hoboken });
+    await getButton(page, /^Track days automatically/).click();
+    await getButton(page, 'Continue').click();
+  }
 
-  await getButton(page, /^Track days automatically/).click();
-  await getButton(page, 'Continue').click();
-  await expect(getDetectedDaysBanner(page)).toContainText('New Jersey today');
-  await expect(getStateRow(page, 'New Jersey')).toBeHidden();
-  await getButton(page, 'Add as trip').click();
-  await saveTrip(page);
-  await openTab(page, 'Dashboard');
+  async function saveDetectedStay(page: Page) {
+    await getButton(page, 'Add as trip').click();
+    await saveTrip(page);
+  }
 
-  await expect(getStateRow(page, 'New Jersey')).toHaveAccessibleName(/, 1 of 183 days/);
-  await expect(getDetectedDaysBanner(page)).toBeHidden();
-  await expect
-    .poll(() => listServerTrips(account))
-    .toMatchObject([{ state: 'NJ', startDate: getDeviceToday(), source: 'location' }]);
-  await expect.poll(() => requestTexts.join()).toContain('"confirmed":true');
-  expect(requestTexts.join()).not.toMatch(/40\.7|74\.0/);
+  test('is offered on the banner without being counted', async ({ page }) => {
+    await openApp(page, await createTraveler());
+
+    await trackPosition(page);
+
+    await expect(getDetectedDaysBanner(page)).toContainText('New Jersey today');
+    await expect(getStateRow(page, 'New Jersey')).toBeHidden();
+  });
+
+  test('becomes a counted trip through the banner', async ({ page }) => {
+    const account = await createTraveler();
+    await openApp(page, account);
+    await trackPosition(page);
+
+    await saveDetectedStay(page);
+    await openTab(page, 'Dashboard');
+
+    await expect(getStateRow(page, 'New Jersey')).toHaveAccessibleName(/, 1 of 183 days/);
+    await expect(getDetectedDaysBanner(page)).toBeHidden();
+    await expect
+      .poll(() => listServerTrips(account))
+      .toMatchObject([{ state: 'NJ', startDate: getDeviceToday(), source: 'location' }]);
+  });
+
+  test('is never uploaded', async ({ page }) => {
+    const requestTexts: string[] = [];
+    page.on('request', request => requestTexts.push(`${request.url()} ${request.postData()}`));
+    await openApp(page, await createTraveler());
+
+    await trackPosition(page);
+    await saveDetectedStay(page);
+
+    await expect.poll(() => requestTexts.join()).toContain('"confirmed":true');
+    expect(requestTexts.join()).not.toMatch(/40\.7|74\.0/);
+  });
 });
 
 test('shows the last check until tracking is turned off', async ({ page }) => {

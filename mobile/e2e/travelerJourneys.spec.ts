@@ -10,7 +10,7 @@ import {
   getStateRow,
   getThresholdCard,
   listServerTrips,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openNewTrip,
   openTab,
   pickDate,
@@ -36,7 +36,7 @@ async function openFillAllSheet(page: Page, homeStateName: string) {
 }
 
 test('a commuter logs a month of weekdays in one save', async ({ page }) => {
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
 
   await fillWeekdayTrip(page, NEW_YORK_AUGUST);
   await expect(page.getByText('Adds 21 days to New York')).toBeVisible();
@@ -49,7 +49,7 @@ test('a commuter logs a month of weekdays in one save', async ({ page }) => {
 
 test('a weekday trip that is shortened to a weekend keeps both days', async ({ page }) => {
   const account = await createTraveler();
-  await openDashboardInSeptember(page, account);
+  await openAppInSeptember(page, account);
   await fillWeekdayTrip(page, NEW_YORK_AUGUST);
 
   await getButton(page, /^End date:/).click();
@@ -62,7 +62,7 @@ test('a weekday trip that is shortened to a weekend keeps both days', async ({ p
 });
 
 test('a commuter completes the year with each workday in both states', async ({ page }) => {
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await fillWeekdayTrip(page, { state: 'NY', startDate: '2026-01-01', endDate: '2026-09-24' });
   await saveTrip(page);
 
@@ -84,7 +84,7 @@ test('a commuter confirms a detected month, with the days at home as personal', 
   for (const stay of splitAtWeekends(NEW_YORK_AUGUST)) {
     await seedDetectedStay(account, stay);
   }
-  await openDashboardInSeptember(page, account);
+  await openAppInSeptember(page, account);
 
   await getButton(page, 'Review all 52 detected days').click();
   await getButton(page, 'Confirm 52 days').click();
@@ -101,7 +101,7 @@ test('a commuter confirms a detected month, with the days at home as personal', 
 });
 
 test('a snowbird completes the year from one summer trip', async ({ page }) => {
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await addTrip(page, { state: 'NY', startDate: '2026-05-15', endDate: '2026-10-15' });
 
   await openFillAllSheet(page, 'Florida');

@@ -4,6 +4,7 @@ import {
   expect,
   fillTrip,
   generateEmail,
+  getButton,
   getDeviceYear,
   getStateRow,
   getTripRow,
@@ -87,7 +88,7 @@ test('acceptance 6: a deleted trip lowers the count and is gone after a restart'
   await openTab(page, 'Trips');
   await getTripRow(page, SECOND_TRIP).click();
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await page.getByRole('button', { name: 'Delete trip' }).click();
 
   await openTab(page, 'Dashboard');

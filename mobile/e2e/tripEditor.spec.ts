@@ -4,11 +4,12 @@ import {
   createTraveler,
   expect,
   fillTrip,
+  getButton,
   getDeviceYear,
   getTripRow,
   listServerTrips,
-  openDashboardInSeptember,
   openApp,
+  openAppInSeptember,
   openNewTrip,
   openTripsTab,
   pickState,
@@ -19,8 +20,8 @@ import {
 } from './support';
 
 test('a usual trip takes six taps from the Dashboard', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
-  const counter = await page.evaluateHandle(() => {
+  await openAppInSeptember(page, await createConsultant());
+  const tapCounter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
     window.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
     return state;
@@ -28,7 +29,7 @@ test('a usual trip takes six taps from the Dashboard', async ({ page }) => {
 
   await openNewTrip(page);
   await page.getByRole('button', { name: 'Choose Colorado' }).click();
-  await page.getByRole('button', { name: /^Start date:/ }).click();
+  await getButton(page, /^Start date:/).click();
   await page.getByRole('button', { name: 'September 22, 2026' }).click();
   await page.getByRole('button', { name: 'September 25, 2026' }).click();
   await saveTrip(page);
@@ -36,11 +37,11 @@ test('a usual trip takes six taps from the Dashboard', async ({ page }) => {
   await expect(
     getTripRow(page, { state: 'CO', startDate: '2026-09-22', endDate: '2026-09-25' }),
   ).toBeVisible();
-  expect(await counter.jsonValue()).toEqual({ tapCount: 6 });
+  expect(await tapCounter.jsonValue()).toEqual({ tapCount: 6 });
 });
 
 test('shows the effect of a trip in each year before it is saved', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
   await openNewTrip(page);
 
   await fillTrip(page, { state: 'NY', startDate: '2026-12-01', endDate: '2027-01-04' });
@@ -54,7 +55,7 @@ test('shows the effect of a trip in each year before it is saved', async ({ page
 });
 
 test('starts a new trip in the year that the Dashboard shows', async ({ page }) => {
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await selectYear(page, 2025);
 
   await openNewTrip(page);
@@ -63,10 +64,10 @@ test('starts a new trip in the year that the Dashboard shows', async ({ page }) 
 });
 
 test('lists recent states first in the state picker', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
   await openNewTrip(page);
 
-  await page.getByRole('button', { name: /^State:/ }).click();
+  await getButton(page, /^State:/).click();
 
   await expect(page.getByRole('radiogroup', { name: 'States' })).toHaveText(
     /^New York.*California.*Colorado.*Florida.*Alabama/,

@@ -12,7 +12,7 @@ import {
   getStateRow,
   openApp,
   openClientInSeptember,
-  removeLinkOnServer,
+  removeServerLink,
   seedClient,
   seedLink,
   selectClientView,
@@ -82,7 +82,7 @@ test('client removal', async ({ page }) => {
 });
 
 test('client whose link was removed', async ({ page }) => {
-  await removeLinkOnServer(await openConsultant(page));
+  await removeServerLink(await openConsultant(page));
   await foregroundApp(page);
   await getHeading(page, 'Link removed').waitFor();
 

@@ -7,7 +7,7 @@ import {
   createTraveler,
   getStateRow,
   getThresholdCard,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openTab,
   rejectNextTrip,
   seedAbroadPeriod,
@@ -24,7 +24,7 @@ import { captureState } from './captureState';
 
 test('first sync', async ({ page }) => {
   await page.route(TRIP_PULL_URL, () => {});
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await page.getByRole('progressbar', { name: 'Loading your trips' }).waitFor();
 
   await captureState(page, 'dashboard-first-sync');
@@ -32,7 +32,7 @@ test('first sync', async ({ page }) => {
 
 test('first sync failed', async ({ page }) => {
   await page.route(TRIP_PULL_URL, route => route.abort());
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await page.getByText("Couldn't load your trips").waitFor();
 
   await captureState(page, 'dashboard-first-sync-failed');
@@ -40,7 +40,7 @@ test('first sync failed', async ({ page }) => {
 
 test('a trip saved before the first sync', async ({ page }) => {
   await page.route(TRIP_PULL_URL, route => route.abort());
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await addTrip(page, buildTripOfLength('MA', 5, '2026-09-14'));
   await openTab(page, 'Dashboard');
   await page.getByText('Counts may be too low').waitFor();
@@ -51,7 +51,7 @@ test('a trip saved before the first sync', async ({ page }) => {
 });
 
 test('no trips yet', async ({ page }) => {
-  await openDashboardInSeptember(page, await createTraveler());
+  await openAppInSeptember(page, await createTraveler());
   await page.getByText('No trips yet').waitFor();
 
   await captureState(page, 'dashboard-empty');
@@ -60,7 +60,7 @@ test('no trips yet', async ({ page }) => {
 test('no trips in the year', async ({ page }) => {
   const traveler = await createTraveler();
   await seedTrips(traveler, [buildTripOfLength('NY', 5, '2025-03-03')]);
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await page.getByText('No trips in 2026').waitFor();
 
   await captureState(page, 'dashboard-empty-year');
@@ -72,7 +72,7 @@ test('safe with many days not logged', async ({ page }) => {
     buildTripOfLength('NY', 120),
     buildTripOfLength('NJ', 57, '2026-05-01'),
   ]);
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await getThresholdCard(page).waitFor();
 
   await captureState(page, 'dashboard-safe');
@@ -82,7 +82,7 @@ test('only the home state', async ({ page }) => {
   const traveler = await createTraveler();
   await seedTrips(traveler, [buildTripOfLength('FL', 267)]);
   await seedSettings(traveler, { homeState: 'FL' });
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await getThresholdCard(page).waitFor();
 
   await captureState(page, 'dashboard-home-only');
@@ -98,7 +98,7 @@ test('20 states', async ({ page }) => {
   );
   await seedThresholds(traveler, { DC: 30 });
   await seedAbroadPeriod(traveler, { startDate: '2026-11-02', endDate: '2026-11-15' });
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await getThresholdCard(page).waitFor();
 
   await captureState(page, 'dashboard-20-states');
@@ -110,7 +110,7 @@ test('20 states', async ({ page }) => {
 test('only detected days', async ({ page }) => {
   const traveler = await createTraveler();
   await seedDetectedStay(traveler, buildTripOfLength('NY', 190, '2026-03-19'));
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await getStateRow(page, 'New York').waitFor();
 
   await captureState(page, 'dashboard-detected-only');
@@ -119,7 +119,7 @@ test('only detected days', async ({ page }) => {
 test('approaching with a detected day', async ({ page }) => {
   const consultant = await createConsultant();
   await seedDetectedStay(consultant, buildTripOfLength('CO', 1, '2026-09-24'));
-  await openDashboardInSeptember(page, consultant);
+  await openAppInSeptember(page, consultant);
   await getThresholdCard(page).waitFor();
 
   await captureState(page, 'dashboard-approaching');
@@ -127,7 +127,7 @@ test('approaching with a detected day', async ({ page }) => {
 
 test.describe('a consultant', () => {
   test.beforeEach(async ({ page }) => {
-    await openDashboardInSeptember(page, await createConsultant());
+    await openAppInSeptember(page, await createConsultant());
     await getThresholdCard(page).waitFor();
   });
 

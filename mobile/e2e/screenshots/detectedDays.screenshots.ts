@@ -5,7 +5,7 @@ import {
   createConsultant,
   getButton,
   getHeading,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openLink,
   seedDetectedStay,
   test,
@@ -16,7 +16,7 @@ import { captureState } from './captureState';
 async function openDashboardWithStays(page: Page, stays: Stay[]) {
   const account = await createConsultant();
   await Promise.all(stays.map(stay => seedDetectedStay(account, stay)));
-  await openDashboardInSeptember(page, account);
+  await openAppInSeptember(page, account);
   await updateDevice(page, { notificationAnswer: 'denied' });
 }
 

@@ -8,6 +8,7 @@ import {
   MESSY_CSV,
   openImport,
   test,
+  TRIP_PULL_URL,
   updateDevice,
 } from '../support';
 import { captureState } from './captureState';
@@ -77,7 +78,7 @@ test('rows with errors, done, and duplicates', async ({ page }) => {
 });
 
 test('before the first sync', async ({ page }) => {
-  await page.route(/\/trips\?/, route => route.abort());
+  await page.route(TRIP_PULL_URL, route => route.abort());
   await openImport(page, await createTraveler());
   await chooseImportFile(page, MESSY_CSV);
   await page.getByText('Waiting for your saved trips').waitFor();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTripsTab } from '../support';
+import { openTripsTab, setClockToSeptember } from '../support';
 
 export const MANHATTAN_TRIP = {
   state: 'NY',
@@ -12,7 +12,7 @@ export const MANHATTAN_TRIP = {
 
 /** Opens Trips on September 24, 2026. New York has 150 days, three below Approaching. */
 export async function openSampleHistory(page: Page) {
-  await page.clock.setSystemTime('2026-09-24T16:00:00Z');
+  await setClockToSeptember(page);
   return openTripsTab(page, [
     MANHATTAN_TRIP,
     { state: 'NY', city: 'Manhattan', startDate: '2026-10-04', endDate: '2026-10-29' },

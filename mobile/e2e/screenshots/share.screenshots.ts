@@ -11,13 +11,14 @@ import {
   importTrips,
   openLink,
   openShareTab,
-  rejectNewTrips,
-  restartApp,
   openTab,
+  rejectNextTrip,
+  restartApp,
   seedInvite,
   seedLink,
   seedTrips,
   test,
+  TRIP_PULL_URL,
   updateDevice,
 } from '../support';
 import { captureState } from './captureState';
@@ -133,7 +134,7 @@ test('year picker and a failed export', async ({ page }) => {
 });
 
 test('export before the first sync', async ({ page }) => {
-  await page.route(/\/trips\?/, route => route.abort());
+  await page.route(TRIP_PULL_URL, route => route.abort());
   await openShareTab(page, await createTraveler());
   await getRecordsRow(page, 'Export CSV').click();
   await getExportButton(page).waitFor();
@@ -142,7 +143,7 @@ test('export before the first sync', async ({ page }) => {
 });
 
 test('report with a failed change', async ({ page }) => {
-  await rejectNewTrips(page);
+  await rejectNextTrip(page);
   await openShareTab(page, await createTraveler());
   await importTrips(page, generateTripsCsv(1));
   await getRecordsRow(page, 'Residency report').click();

@@ -3,7 +3,7 @@ import {
   createConsultant,
   createTraveler,
   getStateRow,
-  openDashboardInSeptember,
+  openAppInSeptember,
   seedDetectedStay,
   seedThresholds,
   seedTrips,
@@ -21,7 +21,7 @@ const SCENARIOS = [
 
 for (const { name, stateName, year, expectedText } of SCENARIOS) {
   test(name, async ({ page }) => {
-    await openDashboardInSeptember(page, await createConsultant());
+    await openAppInSeptember(page, await createConsultant());
     await selectYear(page, year);
     await getStateRow(page, stateName).click();
     await page.getByText(expectedText).waitFor();
@@ -31,7 +31,7 @@ for (const { name, stateName, year, expectedText } of SCENARIOS) {
 }
 
 test('out of reach, with the rule', async ({ page }) => {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
   await getStateRow(page, 'California').click();
   await page.getByText('not tax advice').scrollIntoViewIfNeeded();
 
@@ -41,7 +41,7 @@ test('out of reach, with the rule', async ({ page }) => {
 test('reached by planned days', async ({ page }) => {
   const consultant = await createConsultant();
   await seedThresholds(consultant, { NY: 150 });
-  await openDashboardInSeptember(page, consultant);
+  await openAppInSeptember(page, consultant);
   await getStateRow(page, 'New York').click();
   await page.getByText('Will be reached on').waitFor();
 
@@ -52,7 +52,7 @@ test('safe with both warnings and the longest name', async ({ page }) => {
   const traveler = await createTraveler();
   await seedTrips(traveler, [{ ...buildTripOfLength('DC', 120), incomeCents: 123_456_789 }]);
   await seedDetectedStay(traveler, buildTripOfLength('DC', 40, '2026-08-16'));
-  await openDashboardInSeptember(page, traveler);
+  await openAppInSeptember(page, traveler);
   await getStateRow(page, 'District of Columbia').click();
   await page.getByText('Detected days to review').waitFor();
 

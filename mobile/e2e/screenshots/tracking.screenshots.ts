@@ -6,7 +6,7 @@ import {
   getButton,
   getHeading,
   getTrackingToggle,
-  openDashboardInSeptember,
+  openAppInSeptember,
   openTab,
   requestTracking,
   test,
@@ -15,7 +15,7 @@ import {
 import { captureState } from './captureState';
 
 async function openSettingsOnDevice(page: Page, settings: Partial<DeviceSettings>) {
-  await openDashboardInSeptember(page, await createConsultant());
+  await openAppInSeptember(page, await createConsultant());
   await updateDevice(page, { notificationAnswer: 'denied', ...settings });
   await openTab(page, 'Settings');
 }

@@ -2,6 +2,7 @@ import {
   deleteServerTrip,
   fillTrip,
   foregroundApp,
+  getButton,
   getTripRow,
   openNewTrip,
   openTab,
@@ -18,14 +19,14 @@ test('new trip and its pickers', async ({ page }) => {
   await openNewTrip(page);
   await captureState(page, 'trip-editor-new');
 
-  await page.getByRole('button', { name: /^State:/ }).click();
+  await getButton(page, /^State:/).click();
   await page.getByRole('searchbox').waitFor();
   // The dropdown library accepts no label for its Modal. Only react-native-web renders a Modal as
   // an ARIA dialog, which needs a name; a phone's screen reader announces the sheet's heading.
   await captureState(page, 'trip-editor-state-picker', { disabledAxeRules: ['aria-dialog-name'] });
 
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('button', { name: /^Start date:/ }).click();
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Start date:/).click();
   await page.getByRole('group', { name: 'Date picker' }).waitFor();
   await captureState(page, 'trip-editor-date-picker');
 });
@@ -33,7 +34,7 @@ test('new trip and its pickers', async ({ page }) => {
 test('trip with validation errors', async ({ page }) => {
   await openSampleHistory(page);
   await openNewTrip(page);
-  await page.getByRole('button', { name: /^End date:/ }).click();
+  await getButton(page, /^End date:/).click();
   await pickDate(page, '2026-09-20');
   await page.getByRole('textbox', { name: 'Income' }).fill('12.345');
   await page
@@ -79,7 +80,7 @@ test('trip prefilled from detected days', async ({ page }) => {
   await seedDetectedStay(account, { state: 'CO', startDate: '2026-09-23', endDate: '2026-09-24' });
   await foregroundApp(page);
   await openTab(page, 'Dashboard');
-  await page.getByRole('button', { name: /Add as trip/ }).click();
+  await getButton(page, /Add as trip/).click();
   await page.getByText('Adds 2 days to Colorado').waitFor();
 
   await captureState(page, 'trip-editor-prefilled');
@@ -91,7 +92,7 @@ test('existing trip', async ({ page }) => {
   await page.getByRole('heading', { name: 'Edit trip' }).waitFor();
   await captureState(page, 'trip-editor-edit');
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await page.getByRole('heading', { name: 'Delete this trip?' }).waitFor();
   await captureState(page, 'trip-editor-delete');
 

@@ -4,6 +4,7 @@ import {
   createTraveler,
   deleteServerTrip,
   editTripCity,
+  getButton,
   openApp,
   openTab,
   openTripsTab,
@@ -40,7 +41,7 @@ test('trips empty', async ({ page }) => {
 
 test('trips with no match', async ({ page }) => {
   await openSampleHistory(page);
-  await page.getByRole('button', { name: /^State filter:/ }).click();
+  await getButton(page, /^State filter:/).click();
   await page.getByRole('radio', { name: 'District of Columbia' }).click();
 
   await captureState(page, 'trips-no-match');
@@ -53,7 +54,7 @@ test('trips offline, swiped and deleted', async ({ page, context }) => {
   await swipeTripRow(page, MANHATTAN_TRIP);
   await captureState(page, 'trips-swipe');
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureState(page, 'trips-deleted');
 });
@@ -72,11 +73,11 @@ test('trips failed and conflicting', async ({ page, context }) => {
   await openConflictSheet(page);
   await captureState(page, 'trips-conflict');
 
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await getButton(page, 'Close').click();
   await page.getByRole('button', { name: 'Review failed changes' }).click();
   await captureState(page, 'failed-changes');
 
-  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+  await getButton(page, 'Discard').click();
   await page.getByRole('heading', { name: 'Discard this change?' }).waitFor();
   await captureState(page, 'failed-changes-discard');
 });

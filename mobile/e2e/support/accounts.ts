@@ -28,7 +28,7 @@ function generateClientAddress() {
   return `2001:db8:${generateHex(2)}:${generateHex(2)}::1`;
 }
 
-export async function confirmEmail(account: TestAccount) {
+async function confirmEmail(account: TestAccount) {
   const code = await waitForMailedCode(account.email, 'confirmation');
   await callApi('POST', '/auth/email-verification/confirm', { account, body: { code } });
 }

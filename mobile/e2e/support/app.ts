@@ -16,6 +16,16 @@ export async function openApp(page: Page, account?: Credentials) {
   }
 }
 
+/** Sets the device's clock to noon on September 24, 2026, whatever the real date is. */
+export async function setClockToSeptember(page: Page) {
+  await page.clock.setSystemTime('2026-09-24T16:00:00Z');
+}
+
+export async function openAppInSeptember(page: Page, account: Credentials) {
+  await setClockToSeptember(page);
+  await openApp(page, account);
+}
+
 /** Keeps only what the app has stored, as when the system ends its process. */
 export async function restartApp(page: Page) {
   await page.reload();

@@ -4,14 +4,13 @@ import { formatFullDate } from '../../src/domain/dateFormat';
 import type { DateRange } from '../../src/domain/dateRange';
 import { createTraveler, type TestAccount } from './accounts';
 import { callApi, type Schemas } from './api';
-import { openTab, pickDate } from './app';
-import { openDashboardInSeptember } from './dashboard';
+import { openAppInSeptember, openTab, pickDate } from './app';
 import { getButton } from './locators';
 import { seedSettings, seedTrips } from './records';
 
 /** Opens the calendar on September 24, 2026, the 267th day of that year. */
 export async function openCalendarInSeptember(page: Page, account: TestAccount) {
-  await openDashboardInSeptember(page, account);
+  await openAppInSeptember(page, account);
   await openTab(page, 'Trips');
   await page.getByRole('radio', { name: 'Calendar' }).click();
 }

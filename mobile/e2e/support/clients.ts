@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Trip } from '../../src/domain/trip';
 import { createProfessional, createTraveler, type TestAccount } from './accounts';
-import { openApp, openTab } from './app';
-import { openDashboardInSeptember } from './dashboard';
+import { openApp, openAppInSeptember, openTab } from './app';
 import { getButton, getField } from './locators';
 import { seedTrips } from './records';
 import { seedLink } from './sharing';
@@ -17,7 +16,7 @@ export function getClientRow(page: Page, displayName: string) {
 }
 
 export function getClientRows(page: Page) {
-  return page.getByRole('button', { name: /, \d+ trips?, / });
+  return getButton(page, /, \d+ trips?, /);
 }
 
 export async function seedClient(
@@ -49,7 +48,7 @@ export async function openClientInSeptember(
   page: Page,
   { professional, traveler }: Record<'professional' | 'traveler', TestAccount>,
 ) {
-  await openDashboardInSeptember(page, professional);
+  await openAppInSeptember(page, professional);
   await openClient(page, traveler);
 }
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { listDates } from '../../src/domain/dateRange';
 import type { Stay } from '../../src/domain/trip';
 import { createTraveler, type TestAccount } from './accounts';
-import { openApp } from './app';
+import { getButton } from './locators';
 import { seedLocationDays, seedSettings, seedTrips } from './records';
 
 /**
@@ -19,14 +19,8 @@ export function getThresholdCard(page: Page) {
   });
 }
 
-/** Opens the app with the device's clock on September 24, 2026, whatever the real date is. */
-export async function openDashboardInSeptember(page: Page, account: TestAccount) {
-  await page.clock.setSystemTime('2026-09-24T16:00:00Z');
-  await openApp(page, account);
-}
-
 export async function selectYear(page: Page, year: number) {
-  await page.getByRole('button', { name: /^Year:/ }).click();
+  await getButton(page, /^Year:/).click();
   await page.getByRole('radio', { name: String(year) }).click();
 }
 

@@ -8,9 +8,13 @@ export async function updateDevice(page: Page, settings: Partial<DeviceSettings>
   await page.evaluate(changes => window.previewControls.updateDevice(changes), settings);
 }
 
-/** Returns every notification shown on this device so far, oldest first. */
-export function getShownNotifications(page: Page) {
-  return page.evaluate(() => window.previewControls.getDeviceState().shownNotifications);
+export function getDeviceState(page: Page) {
+  return page.evaluate(() => window.previewControls.getDeviceState());
+}
+
+/** Returns the key-value storage and the keychain as one JSON string. */
+export async function readDeviceStorage(page: Page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 export function getNotificationBanner(page: Page) {

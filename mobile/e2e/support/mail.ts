@@ -8,7 +8,7 @@ export function listMails(email: string) {
 }
 
 /** Waits until the text of `mailCount` mails matches `pattern`, and returns the newest. */
-export async function waitForMail(email: string, pattern: RegExp, mailCount = 1) {
+async function waitForMail(email: string, pattern: RegExp, mailCount = 1) {
   const listMatches = async () => (await listMails(email)).filter(mail => pattern.test(mail.text));
   await expect
     .poll(async () => (await listMatches()).length, {

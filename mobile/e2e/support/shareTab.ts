@@ -32,9 +32,3 @@ export async function acceptInviteCode(page: Page, code: string) {
   await getField(page, 'Code').fill(code);
   await getButton(page, 'Accept').click();
 }
-
-/** Makes the server appear to refuse each new trip. */
-export async function rejectNewTrips(page: Page) {
-  const json = { code: 'invalid_request', message: 'Check the dates and try again.' };
-  await page.route(/\/trips$/, route => route.fulfill({ status: 422, json }));
-}

@@ -20,7 +20,7 @@ export async function listServerLinks(account: TestAccount) {
   return (await callApi<Schemas['LinkList']>('GET', '/links', { account })).links;
 }
 
-export async function removeLinkOnServer(traveler: TestAccount) {
+export async function removeServerLink(traveler: TestAccount) {
   const [link] = await listServerLinks(traveler);
   await callApi('DELETE', `/links/${link.id}`, { account: traveler });
 }

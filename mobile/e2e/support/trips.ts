@@ -3,6 +3,7 @@ import { STATE_NAMES, type StateCode } from '../../src/domain/states';
 import type { Stay } from '../../src/domain/trip';
 import { formatStay } from '../../src/domain/tripFormat';
 import { pickDate } from './app';
+import { getButton } from './locators';
 
 const SWIPE_DISTANCE = 140;
 
@@ -11,11 +12,11 @@ export function getTripRow(page: Page, stay: Stay) {
 }
 
 export async function openNewTrip(page: Page) {
-  await page.getByRole('button', { name: 'Add trip', exact: true }).click();
+  await getButton(page, 'Add trip').click();
 }
 
 export async function pickState(page: Page, state: StateCode) {
-  await page.getByRole('button', { name: /^State:/ }).click();
+  await getButton(page, /^State:/).click();
   await page.getByRole('searchbox', { name: 'Search states' }).fill(state);
   await page.getByRole('radio', { name: STATE_NAMES[state], exact: true }).click();
 }
@@ -23,7 +24,7 @@ export async function pickState(page: Page, state: StateCode) {
 /** Needs the editor of a new trip without prefilled dates, where the end picker opens by itself. */
 export async function fillTrip(page: Page, { state, startDate, endDate }: Stay) {
   await pickState(page, state);
-  await page.getByRole('button', { name: /^Start date:/ }).click();
+  await getButton(page, /^Start date:/).click();
   await pickDate(page, startDate);
   await pickDate(page, endDate);
 }
@@ -57,5 +58,5 @@ export async function swipeTripRow(page: Page, stay: Stay) {
 
 export async function deleteTripBySwipe(page: Page, stay: Stay) {
   await swipeTripRow(page, stay);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
 }
