@@ -8,11 +8,11 @@ import { Dialog } from '../ui/Dialog';
 const PREVIEW_CHARACTER_LIMIT = 10_000;
 
 function createBlob({ content, encoding, mimeType }: SharedFile): Blob {
-  const data =
+  const blobPart =
     encoding === 'base64'
       ? Uint8Array.from(atob(content), character => character.charCodeAt(0))
       : content;
-  return new Blob([data], { type: mimeType });
+  return new Blob([blobPart], { type: mimeType });
 }
 
 function useObjectUrl(blob: Blob): string | undefined {

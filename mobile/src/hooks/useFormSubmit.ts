@@ -5,7 +5,7 @@ import { useAction } from './useAction';
 
 /**
  * Returns the handler that validates `form` and calls `onSubmit`, one call at a time. A server
- * error lands on its field, and any other error on the form's root, which SubmitButton shows.
+ * error is set on its field, and any other error on the form's root, which SubmitButton shows.
  */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,

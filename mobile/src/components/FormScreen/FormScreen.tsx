@@ -33,7 +33,7 @@ export function FormScreen<Values extends FieldValues>({
   const scrollViewRef = useRef<ScrollView>(null);
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
 
-  function revealFormError(): void {
+  function scrollToFormError(): void {
     if (formState.errors.root) {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
@@ -44,7 +44,7 @@ export function FormScreen<Values extends FieldValues>({
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={[contentContainerStyle, styles.content]}
-        onContentSizeChange={revealFormError}
+        onContentSizeChange={scrollToFormError}
         {...scrollProps}>
         {children}
         <View style={styles.actions}>

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { type Stat, StatRow } from '../../components/StatRow';
-import { formatCount, formatInteger } from '../../domain/text';
+import { formatCount, formatInteger, pluralizeNoun } from '../../domain/text';
 import { PURPOSE_OPTIONS } from '../../domain/trip';
 import {
   countAdditions,
@@ -34,11 +34,11 @@ function listStats(plan: ImportPlan, errorCount: number): Stat[] {
     { value: formatInteger(countAdditions(plan)), label: 'to add' },
     {
       value: formatInteger(duplicateCount),
-      label: duplicateCount === 1 ? 'duplicate' : 'duplicates',
+      label: pluralizeNoun(duplicateCount, 'duplicate'),
     },
     {
       value: formatInteger(errorCount),
-      label: errorCount === 1 ? 'error' : 'errors',
+      label: pluralizeNoun(errorCount, 'error'),
       tone: errorCount > 0 ? 'danger' : undefined,
     },
   ];

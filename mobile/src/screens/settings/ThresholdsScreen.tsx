@@ -13,12 +13,12 @@ import { ResetThresholdsSheet } from './ResetThresholdsSheet';
 import { ThresholdList } from './ThresholdList';
 import { ThresholdSheet } from './ThresholdSheet';
 
-type Sheet = { type: 'edit'; state: StateCode } | { type: 'resetAll' };
+type OpenSheet = { type: 'edit'; state: StateCode } | { type: 'resetAll' };
 
 export function ThresholdsScreen({ navigation }: StackScreenProps<'Thresholds'>): ReactElement {
   const records = useRecords();
   const [query, setQuery] = useState('');
-  const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const ownStates = useMemo(() => listOwnStates(records), [records]);
   const matchingStates = STATE_CODES.filter(state => matchesStateQuery(state, query));
   const editThreshold = (state: StateCode): void => setOpenSheet({ type: 'edit', state });

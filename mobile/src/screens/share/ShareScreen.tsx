@@ -7,6 +7,7 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { pluralizeNoun } from '../../domain/text';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import type { TabScreenProps } from '../routes';
@@ -17,7 +18,7 @@ import { RemoveLinkSheet } from './RemoveLinkSheet';
 import { ReportSheet } from './ReportSheet';
 import { useSharing } from './useSharing';
 
-type OpenSheet = { name: 'csv' | 'report' } | { name: 'removeLink'; link: Link };
+type OpenSheet = { type: 'csv' | 'report' } | { type: 'removeLink'; link: Link };
 
 export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactElement {
   const isOnline = useIsOnline();
@@ -38,7 +39,7 @@ export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactEleme
       onRefresh={sharing.refreshLists}>
       <ConfirmEmailBanner message="Then invites sent to you appear here." />
       {invites.length > 0 && (
-        <Section label={invites.length === 1 ? 'Pending invite' : 'Pending invites'}>
+        <Section label={pluralizeNoun(invites.length, 'Pending invite')}>
           {invites.map(invite => (
             <InviteCard
               key={invite.id}
@@ -51,7 +52,7 @@ export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactEleme
       )}
       <ProfessionalsSection
         sharing={sharing}
-        onRemoveLink={link => setOpenSheet({ name: 'removeLink', link })}
+        onRemoveLink={link => setOpenSheet({ type: 'removeLink', link })}
         onEnterCode={() => navigation.navigate('InviteCode')}
       />
       <Section label="Your records">
@@ -60,14 +61,14 @@ export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactEleme
             icon={Sheet}
             title="Export CSV"
             description="Trips and totals for one year"
-            onPress={() => setOpenSheet({ name: 'csv' })}
+            onPress={() => setOpenSheet({ type: 'csv' })}
           />
           <ListRow
             icon={FileText}
             title="Residency report"
             description={isOnline ? 'A day-by-day PDF for your files' : 'Needs a connection'}
             isDisabled={!isOnline}
-            onPress={() => setOpenSheet({ name: 'report' })}
+            onPress={() => setOpenSheet({ type: 'report' })}
           />
           <ListRow
             icon={FileUp}
@@ -77,11 +78,11 @@ export function ShareScreen({ navigation }: TabScreenProps<'Share'>): ReactEleme
           />
         </List>
       </Section>
-      {openSheet?.name === 'csv' && <ExportCsvSheet onClose={closeSheet} />}
-      {openSheet?.name === 'report' && (
+      {openSheet?.type === 'csv' && <ExportCsvSheet onClose={closeSheet} />}
+      {openSheet?.type === 'report' && (
         <ReportSheet onReviewFailedChanges={reviewFailedChanges} onClose={closeSheet} />
       )}
-      {openSheet?.name === 'removeLink' && (
+      {openSheet?.type === 'removeLink' && (
         <RemoveLinkSheet link={openSheet.link} onRemove={sharing.removeLink} onClose={closeSheet} />
       )}
     </Screen>

@@ -10,8 +10,6 @@ import { TrackingProblemBanner } from './TrackingProblemBanner';
 import { TrackingSetupSheet } from './TrackingSetupSheet';
 import { useTrackingState } from './useTrackingState';
 
-const TITLE = 'Location tracking';
-
 /** One row of a List. */
 export function TrackingSettingsRow(): ReactElement {
   const { tracker } = useTraveler();
@@ -24,7 +22,7 @@ export function TrackingSettingsRow(): ReactElement {
     <>
       <ToggleRow
         icon={LocateFixed}
-        title={TITLE}
+        title="Location tracking"
         description={describeTracking(tracking, today)}
         isOn={tracking.enabledAtMs !== null}
         onChange={isOn => (isOn ? setIsSheetOpen(true) : tracker.disableTracking())}
