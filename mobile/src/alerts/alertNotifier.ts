@@ -8,6 +8,7 @@ import {
 } from '../domain/statusAlerts';
 import type { LocalNotification, Notifications } from '../platform/services';
 import type { JsonStorage } from '../stores/jsonStorage';
+import type { LocalRecords } from '../stores/localRecords';
 import type { RecordStore } from '../stores/recordStore';
 import { coalesceCalls, createTaskQueue } from '../stores/taskQueue';
 import type { RecordActions } from '../sync/recordActions';
@@ -37,6 +38,17 @@ interface AlertNotifierOptions {
   actions: Pick<RecordActions, 'updateSettings'>;
 }
 
+/** Under the same thresholds and settings, only a state with a new or changed trip can rise. */
+function omitUnchangedStates(records: LocalRecords, checkedRecords?: LocalRecords): LocalRecords {
+  const { trips, thresholds, settings } = records;
+  if (thresholds !== checkedRecords?.thresholds || settings !== checkedRecords.settings) {
+    return records;
+  }
+  const changedTrips = trips.filter(trip => trip !== checkedRecords.tripsById.get(trip.id));
+  const changedStates = new Set(changedTrips.map(({ state }) => state));
+  return { ...records, trips: trips.filter(({ state }) => changedStates.has(state)) };
+}
+
 export function createAlertNotifier({
   notifications,
   deviceStorage,
@@ -45,6 +57,7 @@ export function createAlertNotifier({
 }: AlertNotifierOptions): AlertNotifier {
   const store = createStore<AlertState>(() => ({ permission: 'undetermined' }));
   const runExclusive = createTaskQueue();
+  let checkedRecords: LocalRecords | undefined;
 
   async function readPermission(): Promise<AlertState['permission']> {
     if (await notifications.hasPermission()) {
@@ -70,7 +83,9 @@ export function createAlertNotifier({
     const records = recordStore.getState().local;
     // Before the first sync, the thresholds and the alerts of other devices are unknown.
     if (permission === 'granted' && records.hasCompletedFirstSync) {
-      await showAlerts(findStatusAlerts(records, getToday()), buildStatusNotification);
+      const changedRecords = omitUnchangedStates(records, checkedRecords);
+      await showAlerts(findStatusAlerts(changedRecords, getToday()), buildStatusNotification);
+      checkedRecords = records;
       await showAlerts(findDetectedDayAlerts(records, getToday()), buildReviewNotification);
     }
   }
