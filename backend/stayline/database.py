@@ -5,8 +5,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import AdaptedConnection, DateTime, Enum, ForeignKey, MetaData, Text, event
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,6 +16,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from stayline.clock import get_utc_now
 from stayline.config import Config
+from stayline.connection_pool import FairQueuePool, ping_connection
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -58,16 +58,13 @@ def create_engine(database_url: str, **options: object) -> AsyncEngine:
     )
 
 
-def ping_connection(dbapi_connection: AdaptedConnection, *_event_arguments: object) -> None:
-    """Have the pool replace a dead connection. pool_pre_ping takes 3 round trips on asyncpg."""
-    try:
-        dbapi_connection.run_async(lambda connection: connection.execute("SELECT 1"))
-    except Exception as error:
-        raise DisconnectionError from error
-
-
 def create_pooled_engine(config: Config) -> AsyncEngine:
-    engine = create_engine(config.database_url, pool_size=config.database_pool_size, max_overflow=0)
+    engine = create_engine(
+        config.database_url,
+        poolclass=FairQueuePool,
+        pool_size=config.database_pool_size,
+        max_overflow=0,
+    )
     event.listen(engine.sync_engine, "checkout", ping_connection)
     return engine
 

@@ -67,3 +67,18 @@ async def test_a_write_is_atomic_on_a_connection_that_served_a_read(config, trav
         response = await client.post("/trips/batch", json={"trips": conflicting_batch})
 
     assert (response.status_code, await fetch_trips(traveler)) == (409, [stored_trip])
+
+
+async def test_a_returned_connection_goes_to_the_caller_that_waited(config):
+    checkout_order = []
+
+    async def connect_twice(engine, caller_name):
+        for _ in range(2):
+            connection = await engine.connect()
+            checkout_order.append(caller_name)
+            await connection.close()
+
+    async with open_app(config, database_pool_size=1) as app:
+        await asyncio.gather(*(connect_twice(app.state.engine, name) for name in "abc"))
+
+    assert checkout_order == list("abcabc")
