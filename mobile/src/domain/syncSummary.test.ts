@@ -14,7 +14,7 @@ test.each([
   [{ unsyncedChangeCount: 1 }, 'Syncing…'],
   [{ unsyncedChangeCount: 1, isOnline: false }, '1 change not synced'],
   [{ unsyncedChangeCount: 2, failedAttemptCount: 1 }, '2 changes not synced'],
-  [{ unsyncedChangeCount: 3, rejectedChangeCount: 1 }, "1 change couldn't sync"],
+  [{ unsyncedChangeCount: 3, rejectedChangeCount: 1 }, "1 change didn't sync"],
   [{ failedAttemptCount: 1 }, "Can't reach Stayline"],
   [{ isOnline: false }, 'No changes waiting to sync'],
 ])('describes %j as "%s"', (overrides, expectedText) => {

@@ -13,7 +13,7 @@ export interface SyncState {
 export function describeSyncState(state: SyncState): string {
   const isServerReachable = state.isOnline && state.failedAttemptCount === 0;
   if (state.rejectedChangeCount > 0) {
-    return `${formatCount(state.rejectedChangeCount, 'change')} couldn't sync`;
+    return `${formatCount(state.rejectedChangeCount, 'change')} didn't sync`;
   }
   if (isServerReachable) {
     const isSynced = state.hasCompletedFirstSync && state.unsyncedChangeCount === 0;

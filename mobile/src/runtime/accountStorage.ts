@@ -6,7 +6,7 @@ import type { Services } from './services';
 
 const CURRENT_USER_KEY = 'currentUser';
 
-export interface AccountStorage {
+interface AccountStorage {
   readCurrentUser(): Promise<User | undefined>;
   writeCurrentUser(user: User): Promise<void>;
   /** Removes everything that the device holds for the user. */

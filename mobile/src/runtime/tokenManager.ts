@@ -7,7 +7,7 @@ import { readTokens, type StoredTokens, writeTokens } from './tokenStorage';
 
 export type RevocationReason = 'expired' | 'accountDeleted';
 
-export interface TokenManager {
+interface TokenManager {
   runWithAccessToken: RunWithAccessToken;
   /** Makes every later request fail, and resolves after the last keychain write. */
   stop(): Promise<void>;

@@ -17,7 +17,7 @@ interface QueueCommit {
 
 const INITIAL_COMMIT: QueueCommit = { lastSequence: 0, obsoleteSequences: [] };
 
-export interface OperationStorage {
+interface OperationStorage {
   readOperations(): Promise<Operation[]>;
   /** Stores all of `edit` or none of it, and resolves to the appended operations. */
   commitEdit(edit: Required<QueueEdit>): Promise<Operation[]>;

@@ -1,4 +1,4 @@
-export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** The rejection handler of a best-effort task that runs again later or reports elsewhere. */
 export function ignoreError(): void {}

@@ -29,7 +29,7 @@ export function UnsyncedChangesBanner({ onNavigate }: UnsyncedChangesBannerProps
     return (
       <Banner
         {...bannerProps}
-        message="Fix or discard what couldn't sync first."
+        message="Fix or discard what didn't sync first."
         action={{ label: 'Review', onPress: openFailedChanges }}
       />
     );

@@ -16,7 +16,7 @@ export function ReportSheet({ onReviewFailedChanges, onClose }: ReportSheetProps
   function findBlocker(): ExportBlocker | undefined {
     if (rejectedChangeCount > 0) {
       return {
-        message: `${formatCount(rejectedChangeCount, 'change')} couldn't be synced, so the report would be incomplete.`,
+        message: `${formatCount(rejectedChangeCount, 'change')} didn't sync, so the report would be incomplete.`,
         action: { label: 'Review', onPress: onReviewFailedChanges },
       };
     }
