@@ -1,3 +1,5 @@
+"""The mails belong to a professional, because the running scheduler also reminds travelers."""
+
 import asyncio
 
 import pytest
@@ -34,10 +36,10 @@ def lifespan(config, blocking_mailer):
 
 
 async def test_shutdown_finishes_the_mail_being_sent_and_starts_no_other(
-    lifespan, blocking_mailer, session, traveler
+    lifespan, blocking_mailer, session, professional
 ):
-    await insert_mail(session, traveler, to="first@example.com")
-    await insert_mail(session, traveler, to="second@example.com")
+    await insert_mail(session, professional, to="first@example.com")
+    await insert_mail(session, professional, to="second@example.com")
 
     async with lifespan:
         await blocking_mailer.wait_for_mail()
@@ -47,10 +49,10 @@ async def test_shutdown_finishes_the_mail_being_sent_and_starts_no_other(
 
 
 async def test_shutdown_cancels_a_job_after_the_timeout_without_an_error(
-    lifespan, blocking_mailer, session, traveler, monkeypatch, caplog
+    lifespan, blocking_mailer, session, professional, monkeypatch, caplog
 ):
     monkeypatch.setattr("stayline.scheduler.SHUTDOWN_TIMEOUT_SECONDS", 0)
-    await insert_mail(session, traveler, to="first@example.com")
+    await insert_mail(session, professional, to="first@example.com")
 
     async with lifespan:
         await blocking_mailer.wait_for_mail()

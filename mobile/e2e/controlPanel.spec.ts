@@ -5,6 +5,7 @@ import {
   expect,
   generateEmail,
   NAMED_POSITIONS,
+  postponeReminder,
   seedInvite,
   test,
 } from './support';
@@ -58,7 +59,8 @@ test("fails the app's requests in airplane mode", async ({ page }) => {
 });
 
 test('sends the weekly reminder to the mailbox', async ({ page }) => {
-  const { email } = await createTraveler();
+  const email = generateEmail();
+  await postponeReminder(await createTraveler({ email }));
 
   await page.getByLabel('Weekly reminder to').fill(email);
   await page.getByRole('button', { name: 'Send now' }).click();

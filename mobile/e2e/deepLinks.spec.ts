@@ -1,4 +1,3 @@
-import { addDays, getWeekday } from '../src/domain/calendarDate';
 import {
   callApi,
   createProfessional,
@@ -14,7 +13,7 @@ import {
   openDeleteAccount,
   openLink,
   openSettings,
-  seedSettings,
+  postponeReminder,
   seedTrips,
   sendWeeklyReminder,
   submitSignIn,
@@ -38,7 +37,7 @@ test('skips the reminder of a traveler who logged a trip in the last 7 days', as
     createTraveler(),
     createTraveler(),
   ]);
-  await seedSettings(activeTraveler, { reminderWeekday: getWeekday(addDays(getDeviceToday(), 2)) });
+  await postponeReminder(activeTraveler);
   await seedTrips(activeTraveler, [{ startDate: getDeviceToday(), endDate: getDeviceToday() }]);
 
   await callApi('POST', '/dev/reminders', { body: { email: activeTraveler.email } });

@@ -1,3 +1,5 @@
+"""The mails belong to a professional, because the running scheduler also reminds travelers."""
+
 import asyncio
 
 import pytest
@@ -12,10 +14,10 @@ async def servers(start_server):
     return await asyncio.gather(start_server(), start_server())
 
 
-async def test_each_mail_is_sent_once(servers, smtp_server, session, traveler):
+async def test_each_mail_is_sent_once(servers, smtp_server, session, professional):
     recipients = [f"user{index:02}@example.com" for index in range(20)]
     for recipient in recipients:
-        enqueue_test_mail(session, traveler, to=recipient)
+        enqueue_test_mail(session, professional, to=recipient)
     # A process sends one mail at a time, so the second one must come from the other process.
     smtp_server.defer_replies_until(message_count=2)
 

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, getWeekday } from '../../src/domain/calendarDate';
 import type { DateRange } from '../../src/domain/dateRange';
 import type { Thresholds } from '../../src/domain/settings';
 import type { Trip } from '../../src/domain/trip';
 import { buildTrip } from '../../test/builders';
 import type { TestAccount } from './accounts';
 import { callApi, type Schemas } from './api';
+import { getDeviceToday } from './dates';
 
 /** Stores one batch, of at most 500 trips. */
 export async function seedTrips(account: TestAccount, trips: Partial<Trip>[]) {
@@ -37,4 +39,9 @@ export async function seedLocationDays(
 
 export async function seedAbroadPeriod(account: TestAccount, range: DateRange) {
   await callApi('PUT', `/abroad-periods/${randomUUID()}`, { account, body: range });
+}
+
+/** Keeps the server's scheduled job from reminding `account` while a test runs. */
+export function postponeReminder(account: TestAccount) {
+  return seedSettings(account, { reminderWeekday: getWeekday(addDays(getDeviceToday(), 2)) });
 }
