@@ -23,7 +23,11 @@ export function createToastStore(): StoreApi<ToastState> {
     showToast: toast => setState({ toast }),
     hideToast: () => setState({ toast: null }),
     registerSheet() {
-      setState(state => ({ openSheetCount: state.openSheetCount + 1 }));
+      setState(({ toast, openSheetCount }) => ({
+        // An earlier confirmation would cover the sheet's title.
+        toast: toast?.isError ? toast : null,
+        openSheetCount: openSheetCount + 1,
+      }));
       return () => setState(state => ({ openSheetCount: state.openSheetCount - 1 }));
     },
   }));
