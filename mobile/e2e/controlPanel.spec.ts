@@ -68,6 +68,18 @@ test('sends the weekly reminder to the mailbox', async ({ page }) => {
   await expect(page.getByRole('button', { name: `Time to log your trips ${email}` })).toBeVisible();
 });
 
+test('leaves a focused field alone when its default arrives late', async ({ page }) => {
+  await page.route('**/dev/logins', route => route.abort());
+  await page.reload();
+  const addressField = page.getByLabel('Weekly reminder to');
+  await addressField.focus();
+
+  await page.unroute('**/dev/logins');
+  await page.getByRole('region', { name: 'test logins' }).getByText('Sam Rivera').waitFor();
+
+  await expect(addressField).toHaveValue('');
+});
+
 test("opens a mail's button in the app", async ({ page }) => {
   const { email } = await seedInvite(await createProfessional(), generateEmail());
   await page.getByRole('button', { name: email }).click();

@@ -26,6 +26,8 @@ export function SingleFieldForm({
           required
           type={type}
           value={value}
+          // A default that loads later must not end up in front of what is being typed.
+          onFocus={() => setTypedValue(value)}
           onChange={event => setTypedValue(event.target.value)}
         />
       </label>
